@@ -1,0 +1,22 @@
+import type { DateRange } from './calendarDate';
+import type { ClaimStatus, ClaimTotals } from './claim';
+import type { Payer } from './payer';
+
+/** A bill must match every criterion that is set. */
+export interface BillFilter {
+  profileIds?: string[];
+  /** Applies to the bill date. */
+  dateRange?: Partial<DateRange>;
+  /** Applies to the treatment date, as the premium refund does. */
+  treatmentYear?: number;
+  benefitStatus?: ClaimStatus;
+  insurerStatus?: ClaimStatus | 'held_back';
+  /** The bills behind one total: of `payer`, or of both without it. */
+  total?: { name: keyof ClaimTotals; payer?: Payer };
+  /** Bills with a due date and no paid date. */
+  isUnpaid?: boolean;
+  /** Bills with a discrepancy that is not accepted. */
+  hasDiscrepancy?: boolean;
+  /** Words of the provider, person, invoice number or note, or an amount. */
+  searchText?: string;
+}
