@@ -1,0 +1,107 @@
+import { type Cell, joinCells, type Line } from './layout';
+import { matchesAny, normalizeText } from './words';
+
+/** A value in the document, with the normalized text around it. */
+export interface Match<Value> {
+  value: Value;
+  line: Line;
+  cell: Cell;
+  /** The text before the value in its cell or, without any, in the cell to its left. */
+  label: string;
+  /** The cell above and the text before the value: a heading or a wrapped sentence. */
+  wrappedLabel: string;
+  /** The rest of the line, followed by the cell below. */
+  textAfter: string;
+}
+
+/** Alternative wordings of one label. */
+export type LabelRule = readonly RegExp[];
+
+/** Currency units, remarks in parentheses, colons and dot leaders. */
+const LABEL_NOISE_PATTERN =
+  /(\bin )?(€|\beuro?\b)|\([^)]*\)|[:=_|]|(\. ?){2,}/g;
+
+/** `pattern` must be global. `parseValue` returns `undefined` to skip a match. */
+export function findMatches<Value>(
+  lines: readonly Line[],
+  pattern: RegExp,
+  parseValue: (result: RegExpExecArray, cell: Cell) => Value | undefined,
+): Match<Value>[] {
+  return lines.flatMap(line =>
+    line.cells.flatMap(cell =>
+      Array.from(cell.text.matchAll(pattern)).flatMap(result => {
+        const value = parseValue(result, cell);
+        return value === undefined
+          ? []
+          : { value, line, cell, ...readContext(line, cell, result) };
+      }),
+    ),
+  );
+}
+
+/**
+ * Returns the matches of the first rule that has any. A label beside the value
+ * takes precedence over one above it.
+ */
+export function selectByLabel<Value>(
+  matches: readonly Match<Value>[],
+  rules: readonly LabelRule[],
+): Match<Value>[] {
+  const groups = rules.flatMap(rule => [
+    matches.filter(match => matchesAny(match.label, rule)),
+    matches.filter(match => matchesAny(match.wrappedLabel, rule)),
+  ]);
+  return groups.find(group => group.length > 0) ?? [];
+}
+
+export function hasLabel(match: Match<unknown>, rule: LabelRule): boolean {
+  return matchesAny(match.label, rule) || matchesAny(match.wrappedLabel, rule);
+}
+
+export function getDistinctValues<Value>(
+  matches: readonly Match<Value>[],
+): Value[] {
+  return [...new Set(matches.map(match => match.value))];
+}
+
+/** Returns `null` if there is no match or the matches disagree. */
+export function getUniqueValue<Value>(
+  matches: readonly Match<Value>[],
+): Value | null {
+  const [value = null, ...otherValues] = getDistinctValues(matches);
+  return otherValues.length === 0 ? value : null;
+}
+
+function readContext(line: Line, cell: Cell, result: RegExpExecArray) {
+  const cellIndex = line.cells.indexOf(cell);
+  const prefix = cell.text.slice(0, result.index);
+  const suffix = cell.text.slice(result.index + result[0].length);
+  const textsBefore = [
+    ...line.cells.slice(0, cellIndex).map(({ text }) => text),
+    prefix,
+  ];
+  const textToRight = joinCells(line.cells.slice(cellIndex + 1));
+  return {
+    label:
+      textsBefore
+        .map(normalizeLabel)
+        .filter(text => text !== '')
+        .pop() ?? '',
+    wrappedLabel: normalizeLabel(joinWrappedText(cell.textAbove, prefix)),
+    textAfter: normalizeLabel(`${suffix} ${textToRight} ${cell.textBelow}`),
+  };
+}
+
+/** Rejoins a word that is hyphenated at the line break. */
+export function joinWrappedText(upperText: string, lowerText: string): string {
+  return /[a-zäöüß]-$/.test(upperText) && /^[a-zäöü]/.test(lowerText)
+    ? upperText.slice(0, -1) + lowerText
+    : `${upperText} ${lowerText}`;
+}
+
+export function normalizeLabel(text: string): string {
+  return normalizeText(text)
+    .replace(LABEL_NOISE_PATTERN, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[ *>]+|[ .#>+-]+$/g, '');
+}

@@ -1,0 +1,130 @@
+import type { CalendarDate } from '../../calendarDate';
+import { findDates } from '../dates';
+import type { Line } from '../layout';
+import { getDistinctValues } from '../matches';
+import { findNames } from '../words';
+import type { NoticeAmount } from './amountRoles';
+import { findReason } from './reason';
+
+/** The amounts that the payer prints for one bill, as a table row or a block of lines. */
+interface EntryAmounts {
+  claimed: NoticeAmount;
+  reimbursed: NoticeAmount;
+}
+
+export interface NoticeEntry {
+  firstLineIndex: number;
+  lastLineIndex: number;
+  claimedCents: number;
+  /** Includes `deductibleCents`. */
+  reimbursedCents: number;
+  /** The deductible that the payer subtracts within this entry. */
+  deductibleCents: number;
+  dates: CalendarDate[];
+  profileNames: string[];
+  reason: string;
+}
+
+const MAX_BLOCK_LINE_COUNT = 8;
+const MAX_HEADING_LINE_COUNT = 4;
+const SUMMARY_PATTERN =
+  /summe|\bgesamt|insgesamt|uebertrag|\bihren aufwendungen/;
+
+export function findEntries(
+  lines: readonly Line[],
+  amounts: NoticeAmount[],
+  profileNames: string[],
+): NoticeEntry[] {
+  const itemAmounts = amounts.filter(
+    ({ line }) =>
+      /[a-z]{4}|\d\.\d\d?\./.test(line.text) &&
+      !SUMMARY_PATTERN.test(line.text),
+  );
+  const namesByLine = lines.map(line => findNames(line.text, profileNames));
+
+  return pairAmounts(itemAmounts).map(({ claimed, reimbursed }) => {
+    const firstLineIndex = claimed.line.index;
+    const lastLineIndex = reimbursed.line.index;
+    const deductibleCents =
+      amounts
+        .slice(amounts.indexOf(claimed), amounts.indexOf(reimbursed))
+        .find(({ role }) => role === 'deductible')?.value ?? 0;
+    return {
+      firstLineIndex,
+      lastLineIndex,
+      claimedCents: claimed.value,
+      reimbursedCents: reimbursed.value + deductibleCents,
+      deductibleCents,
+      dates: findEntryDates(lines, firstLineIndex, lastLineIndex),
+      // The person is named in the entry or in the nearest heading above it.
+      profileNames:
+        namesByLine
+          .slice(0, lastLineIndex + 1)
+          .filter(names => names.length > 0)
+          .pop() ?? [],
+      reason: findReason(lines, reimbursed),
+    };
+  });
+}
+
+function pairAmounts(amounts: NoticeAmount[]): EntryAmounts[] {
+  const pairs: EntryAmounts[] = [];
+  let lastLineIndex = -1;
+  amounts.forEach((claimed, index) => {
+    const isFirstInLine = amounts[index - 1]?.line !== claimed.line;
+    const canBeClaimed =
+      claimed.role === 'claimed' ||
+      (claimed.role === undefined && isFirstInLine);
+    if (!canBeClaimed || claimed.line.index <= lastLineIndex) {
+      return;
+    }
+    const reimbursed = findReimbursedAmount(claimed, amounts.slice(index + 1));
+    if (reimbursed !== undefined && reimbursed.value <= claimed.value) {
+      pairs.push({ claimed, reimbursed });
+      lastLineIndex = reimbursed.line.index;
+    }
+  });
+  return pairs;
+}
+
+function findReimbursedAmount(
+  claimed: NoticeAmount,
+  laterAmounts: NoticeAmount[],
+): NoticeAmount | undefined {
+  const nextAmount = laterAmounts
+    .filter(
+      ({ line }) => line.index - claimed.line.index < MAX_BLOCK_LINE_COUNT,
+    )
+    .find(
+      ({ role, line }) =>
+        role === 'reimbursed' ||
+        (line !== claimed.line &&
+          (role === 'claimed' || role === claimed.role)),
+    );
+  if (nextAmount?.role === 'reimbursed') {
+    return nextAmount;
+  }
+  // Without a known column title, the result of a row is its last amount.
+  return laterAmounts
+    .filter(
+      ({ line, role }) =>
+        line === claimed.line && role !== 'other' && role !== 'deductible',
+    )
+    .pop();
+}
+
+function findEntryDates(
+  lines: readonly Line[],
+  firstLineIndex: number,
+  lastLineIndex: number,
+): CalendarDate[] {
+  const dates = findDates(lines.slice(firstLineIndex, lastLineIndex + 1));
+  if (dates.length > 0 || firstLineIndex === lastLineIndex) {
+    return getDistinctValues(dates);
+  }
+  const headingLines = lines.slice(
+    Math.max(firstLineIndex - MAX_HEADING_LINE_COUNT, 0),
+    firstLineIndex,
+  );
+  return getDistinctValues(findDates(headingLines).slice(-1));
+}

@@ -1,0 +1,180 @@
+import type { CalendarDate } from '../../calendarDate';
+import { sumCents } from '../../money';
+import type { Payer } from '../../payer';
+import type { CarePart, NoticeItemInput } from '../../records/notice';
+import type { NoticeEntry } from './entries';
+
+/** A stored bill that the notice may answer. */
+export interface CandidateBill {
+  billId: string;
+  profileName: string;
+  billDate: CalendarDate;
+  treatmentDate: CalendarDate | null;
+  amountCents: number;
+  careHealthCents: number | null;
+  careCareCents: number | null;
+  expectedCents: Record<Payer, number>;
+  awaitingPayers: readonly Payer[];
+}
+
+/** `billId` is `null` for a row that matches no bill, or several equally well. */
+export type ExtractedNoticeItem = Omit<NoticeItemInput, 'id'>;
+
+interface Pairing {
+  entry: NoticeEntry;
+  bill: CandidateBill;
+  carePart: CarePart | null;
+  score: number;
+}
+
+/** Each criterion outweighs all later ones together. */
+const SCORES = { date: 8, person: 4, awaiting: 2, expectedShare: 1 };
+
+export function matchBills(
+  printedEntries: NoticeEntry[],
+  bills: readonly CandidateBill[],
+  payer: Payer | null,
+): ExtractedNoticeItem[] {
+  const entries = mergeSplitEntries(printedEntries, bills);
+  const pairings = selectPairings(
+    entries.flatMap(entry =>
+      bills.flatMap(bill => listPairings(entry, bill, payer)),
+    ),
+  );
+  return entries.flatMap(entry => {
+    const pairing = pairings.find(other => other.entry === entry);
+    // Two amounts with neither a bill nor a date are more likely a summary.
+    if (pairing === undefined && entry.dates.length === 0) {
+      return [];
+    }
+    return {
+      billId: pairing?.bill.billId ?? null,
+      carePart: pairing?.carePart ?? null,
+      claimedCents: entry.claimedCents,
+      reimbursedCents: entry.reimbursedCents,
+      reason: entry.reason,
+    };
+  });
+}
+
+/** Payers split one bill into rows by cost type, such as dental fees and lab costs. */
+function mergeSplitEntries(
+  entries: NoticeEntry[],
+  bills: readonly CandidateBill[],
+): NoticeEntry[] {
+  let mergedEntries = entries;
+  for (const bill of bills) {
+    const parts = mergedEntries.filter(
+      entry =>
+        hasBillDate(entry, bill) &&
+        !hasOtherPerson(entry, bill) &&
+        bills.every(other => listMatchingParts(entry, other).length === 0),
+    );
+    const [firstPart] = parts;
+    if (
+      firstPart === undefined ||
+      sumCents(parts, part => part.claimedCents) !== bill.amountCents
+    ) {
+      continue;
+    }
+    const mergedEntry = {
+      ...firstPart,
+      claimedCents: bill.amountCents,
+      reimbursedCents: sumCents(parts, part => part.reimbursedCents),
+      reason: parts.find(part => part.reason !== '')?.reason ?? '',
+    };
+    mergedEntries = mergedEntries
+      .map(entry => (entry === firstPart ? mergedEntry : entry))
+      .filter(entry => !parts.includes(entry));
+  }
+  return mergedEntries;
+}
+
+/** Returns the parts of `bill` that equal the claimed amount. `null` is the whole bill. */
+function listMatchingParts(
+  { claimedCents }: NoticeEntry,
+  bill: CandidateBill,
+): (CarePart | null)[] {
+  const parts: [CarePart | null, number | null][] = [
+    ['health', bill.careHealthCents],
+    ['care', bill.careCareCents],
+    [null, bill.amountCents],
+  ];
+  return parts
+    .filter(([, cents]) => cents === claimedCents)
+    .map(([carePart]) => carePart);
+}
+
+function listPairings(
+  entry: NoticeEntry,
+  bill: CandidateBill,
+  payer: Payer | null,
+): Pairing[] {
+  const hasDate = hasBillDate(entry, bill);
+  const isAwaiting = bill.awaitingPayers.some(
+    other => payer === null || other === payer,
+  );
+  const isContradicted = entry.dates.length > 0 && hasOtherPerson(entry, bill);
+  if (!hasDate && (!isAwaiting || isContradicted)) {
+    return [];
+  }
+  const hasExpectedShare =
+    payer !== null && bill.expectedCents[payer] === entry.reimbursedCents;
+  const score =
+    (hasDate ? SCORES.date : 0) +
+    (entry.profileNames.includes(bill.profileName) ? SCORES.person : 0) +
+    (isAwaiting ? SCORES.awaiting : 0) +
+    (hasExpectedShare ? SCORES.expectedShare : 0);
+  return listMatchingParts(entry, bill).map(carePart => ({
+    entry,
+    bill,
+    carePart,
+    score,
+  }));
+}
+
+function hasBillDate({ dates }: NoticeEntry, bill: CandidateBill): boolean {
+  return dates.some(
+    date => date === bill.billDate || date === bill.treatmentDate,
+  );
+}
+
+function hasOtherPerson(
+  { profileNames }: NoticeEntry,
+  bill: CandidateBill,
+): boolean {
+  return profileNames.length > 0 && !profileNames.includes(bill.profileName);
+}
+
+/** Assigns greedily by score, using each entry and each part of a bill once. */
+function selectPairings(pairings: Pairing[]): Pairing[] {
+  const [best] = [...pairings].sort(
+    (first, second) => second.score - first.score,
+  );
+  if (best === undefined) {
+    return [];
+  }
+  const otherPairings = pairings.filter(({ entry }) => entry !== best.entry);
+  if (isAmbiguous(best, pairings)) {
+    return selectPairings(otherPairings);
+  }
+  return [
+    best,
+    ...selectPairings(
+      otherPairings.filter(
+        ({ bill, carePart }) =>
+          bill !== best.bill || carePart !== best.carePart,
+      ),
+    ),
+  ];
+}
+
+/** A tie between bills is harmless if the notice has an entry for each of them. */
+function isAmbiguous(best: Pairing, pairings: Pairing[]): boolean {
+  const ties = pairings.filter(
+    ({ score, carePart }) => score === best.score && carePart === best.carePart,
+  );
+  const billCount = ties.filter(({ entry }) => entry === best.entry).length;
+  const entryCount = ties.filter(({ bill }) => bill === best.bill).length;
+  return billCount > entryCount;
+}
