@@ -93,7 +93,10 @@ export interface SyncBackend {
    * itself. Does nothing when no member has that `memberId`.
    */
   removeMember(memberId: string): Promise<void>;
-  /** Owner only. Deletes all server data of the signed-in household. */
+  /**
+   * Owner only. Deletes the household's server data. A retry after a lost
+   * response rejects with `sync_device_removed`.
+   */
   deleteHousehold(): Promise<void>;
   /** The sign-in persists across restarts. */
   signIn(customToken: string): Promise<void>;
