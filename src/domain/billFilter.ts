@@ -7,6 +7,8 @@ export interface BillFilter {
   profileIds?: string[];
   /** Applies to the bill date. */
   dateRange?: Partial<DateRange>;
+  /** Applies to the date on which the provider was paid. */
+  paidDateRange?: DateRange;
   /** Applies to the treatment date, as the premium refund does. */
   treatmentYear?: number;
   benefitStatus?: ClaimStatus;

@@ -52,3 +52,16 @@ export function getYear(date: CalendarDate): number {
 export function getYearRange(year: number): DateRange {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
+
+/** A comparator that sorts the earlier date first. */
+export function compareDates(left: CalendarDate, right: CalendarDate): number {
+  if (left === right) {
+    return 0;
+  }
+  return left < right ? -1 : 1;
+}
+
+/** Returns `YYYY-MM`. */
+export function getMonth(date: CalendarDate): string {
+  return date.slice(0, 7);
+}

@@ -2,7 +2,7 @@ import type { CalendarDate } from './calendarDate';
 import { calculateShareCents, sumCents } from './money';
 import type { Payer } from './payer';
 import type { Bill, Submission } from './records/bill';
-import type { NoticeItem } from './records/notice';
+import type { CarePart, NoticeItem } from './records/notice';
 import type { Rates } from './records/profile';
 
 export const CLAIM_STATUSES = [
@@ -19,6 +19,11 @@ const ROUNDING_TOLERANCE_CENTS = 1;
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 
 export type DiscrepancyStatus = 'none' | 'open' | 'objected' | 'accepted';
+
+export const UNSETTLED_DISCREPANCIES: DiscrepancyStatus[] = [
+  'open',
+  'objected',
+];
 
 /** A claim's contribution to each of a payer's totals on Home. */
 export interface ClaimTotals {
@@ -47,15 +52,28 @@ export interface Claim extends ClaimTotals {
 
 export interface BillWithClaims extends Bill {
   profileName: string;
+  /** The profile's setting. */
+  filingDeadlineMonths: number | null;
   claims: Record<Payer, Claim>;
 }
 
 /** An item of a notice that is neither deleted nor replaced. */
 export interface EffectiveItem extends Pick<
   NoticeItem,
-  'noticeId' | 'carePart' | 'claimedCents' | 'reimbursedCents'
+  | 'noticeId'
+  | 'billId'
+  | 'carePart'
+  | 'claimedCents'
+  | 'reimbursedCents'
+  | 'reason'
 > {
+  payer: Payer;
   noticeDate: CalendarDate;
+}
+
+export interface BillWithItems extends BillWithClaims {
+  /** The items of both payers, oldest notice first. */
+  items: EffectiveItem[];
 }
 
 export function getPayerRate(rates: Rates, payer: Payer): number {
@@ -89,6 +107,25 @@ export function isHeldBack(
     claim.payer === 'insurer' &&
     claim.status === 'not_submitted'
   );
+}
+
+export function hasUnsettledDiscrepancy({
+  discrepancy,
+}: Pick<Claim, 'discrepancy'>): boolean {
+  return UNSETTLED_DISCREPANCIES.includes(discrepancy);
+}
+
+/** The submission or objection that `payer` has yet to answer, if any. */
+export function getWaitingStartDate(
+  bill: BillWithClaims,
+  payer: Payer,
+): CalendarDate | null {
+  const { status, discrepancy } = bill.claims[payer];
+  const { submittedDate, objectedDate } = bill.submissions[payer];
+  if (status === 'submitted') {
+    return submittedDate;
+  }
+  return discrepancy === 'objected' ? objectedDate : null;
 }
 
 /** `items` are the payer's items for `bill`, oldest notice first. */
@@ -175,13 +212,18 @@ function calculateClaimedDifferenceCents(
     return 0;
   }
   const firstItems = items.filter(item => {
-    const firstItem = items.find(other => isSamePart(other, item));
+    const firstItem = items.find(other =>
+      isSamePart(other.carePart, item.carePart),
+    );
     return item.noticeId === firstItem?.noticeId;
   });
   return sumCents(firstItems, item => item.claimedCents) - bill.amountCents;
 }
 
 /** An item without a `carePart` covers the whole bill, and so both parts. */
-function isSamePart(left: EffectiveItem, right: EffectiveItem): boolean {
-  return !left.carePart || !right.carePart || left.carePart === right.carePart;
+export function isSamePart(
+  left: CarePart | null,
+  right: CarePart | null,
+): boolean {
+  return left === null || right === null || left === right;
 }

@@ -9,7 +9,6 @@ export type ErrorCode =
   | 'read_only'
   | 'premium_required'
   | 'database_key_unavailable'
-  | 'database_version_unsupported'
   | 'profile_has_bills'
   | 'notice_already_replaced'
   | 'submission_before_bill_date'

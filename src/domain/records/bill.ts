@@ -1,6 +1,6 @@
 import { isValidIBAN } from 'ibantools';
 import { z } from 'zod';
-import { PAYERS } from '../payer';
+import { PAYERS, type Payer } from '../payer';
 import {
   calendarDateSchema,
   centsSchema,
@@ -22,8 +22,6 @@ export const BILL_CATEGORIES = [
   'care',
   'other',
 ] as const;
-
-export const DEFAULT_REMINDER_DAYS = 30;
 
 const ibanSchema = z
   .string()
@@ -95,3 +93,35 @@ export type BillCategory = (typeof BILL_CATEGORIES)[number];
 export type BillInput = z.infer<typeof billInputSchema>;
 export type Submission = z.infer<typeof submissionSchema>;
 export type Bill = z.infer<typeof billSchema>;
+
+export function updateSubmission(
+  bill: Bill,
+  payer: Payer,
+  changes: Partial<Submission>,
+): Bill {
+  return {
+    ...bill,
+    submissions: {
+      ...bill.submissions,
+      [payer]: { ...bill.submissions[payer], ...changes },
+    },
+  };
+}
+
+/** The value of each optional field in a new bill. */
+export const BILL_DEFAULTS = {
+  category: 'doctor',
+  careHealthCents: null,
+  careCareCents: null,
+  holdForRefund: false,
+  reminderDays: 30,
+  note: '',
+  treatmentDate: null,
+  eligibleCents: null,
+  rateOverride: null,
+  invoiceNumber: '',
+  dueDate: null,
+  paidDate: null,
+  iban: '',
+  transferCents: null,
+} satisfies Partial<BillInput>;

@@ -41,3 +41,6 @@ export const RECORD_SCHEMAS: {
   documents: documentSchema,
   yearPlans: yearPlanSchema,
 };
+
+/** Records of several entities that are written together. */
+export type RecordSet = { [Name in Entity]?: EntityRecords[Name][] };

@@ -68,3 +68,9 @@ export type NoticeItemInput = z.infer<typeof noticeItemInputSchema>;
 export type NoticeInput = z.infer<typeof noticeInputSchema>;
 export type Notice = z.infer<typeof noticeSchema>;
 export type NoticeItem = z.infer<typeof noticeItemSchema>;
+
+export function getLinkedBillIds(
+  items: readonly Pick<NoticeItem, 'billId'>[],
+): string[] {
+  return items.flatMap(item => item.billId ?? []);
+}

@@ -1,0 +1,107 @@
+import { selectRecord, selectRecords } from '../db/records';
+import type { CalendarDate } from '../domain/calendarDate';
+import { mapPayers } from '../domain/payer';
+import { resolveBillRates } from '../domain/rates';
+import {
+  billInputSchema,
+  type Bill,
+  type BillInput,
+} from '../domain/records/bill';
+import { parseInput } from '../domain/validation';
+import { assertFeatureAvailable } from './access';
+import { buildAttachmentRecords } from './attachments';
+import type { ServiceContext } from './context';
+import { createMetadata, editRecords, markDeleted } from './editRecords';
+
+interface SaveBillRequest {
+  /** `null` creates a bill. */
+  billId: string | null;
+  input: BillInput;
+  documentIds: string[];
+}
+
+interface SetPaidDateRequest {
+  billIds: string[];
+  /** `null` marks the bills unpaid again. */
+  paidDate: CalendarDate | null;
+}
+
+/** Resolves the bill's id. Revives a bill that was deleted while it was edited. */
+export async function saveBill(
+  context: ServiceContext,
+  request: SaveBillRequest,
+): Promise<string> {
+  const input = parseInput(billInputSchema, request.input);
+  const metadata = createMetadata(context);
+  const billId = request.billId ?? metadata.id;
+
+  await editRecords(context, async transaction => {
+    const storedBill = request.billId
+      ? await selectRecord(transaction, 'bills', billId)
+      : undefined;
+    if (!storedBill) {
+      await assertFeatureAvailable(transaction, 'add_bill');
+    }
+    const profile = await selectRecord(
+      transaction,
+      'profiles',
+      input.profileId,
+    );
+    const bill: Bill = {
+      ...(storedBill ?? { ...metadata, submissions: createEmptySubmissions() }),
+      ...input,
+      ...resolveBillRates(input, profile, storedBill),
+      deletedAt: null,
+    };
+    const owner = { ownerType: 'bill', ownerId: billId } as const;
+    return {
+      bills: [bill],
+      documents: await buildAttachmentRecords(
+        context,
+        transaction,
+        owner,
+        request.documentIds,
+      ),
+    };
+  });
+  return billId;
+}
+
+/** Its notice items and documents stay, so a later edit on another device restores all. */
+export function deleteBill(
+  context: ServiceContext,
+  billId: string,
+): Promise<void> {
+  return editRecords(context, async transaction => ({
+    bills: [
+      markDeleted(context, await selectRecord(transaction, 'bills', billId)),
+    ],
+  }));
+}
+
+/** A bill that is already paid keeps its date. */
+export function setPaidDate(
+  context: ServiceContext,
+  { billIds, paidDate }: SetPaidDateRequest,
+): Promise<void> {
+  return editRecords(context, async transaction => {
+    const bills = await selectRecords(transaction, 'bills', billIds);
+    return {
+      bills: bills
+        .filter(
+          bill =>
+            bill.deletedAt === null &&
+            (paidDate === null || bill.paidDate === null),
+        )
+        .map(bill => ({ ...bill, paidDate })),
+    };
+  });
+}
+
+function createEmptySubmissions(): Bill['submissions'] {
+  return mapPayers(() => ({
+    submittedDate: null,
+    acceptedDate: null,
+    objectedDate: null,
+  }));
+}

@@ -1,0 +1,3 @@
+import { removeTestDevices } from './testDevice';
+
+afterAll(removeTestDevices);
