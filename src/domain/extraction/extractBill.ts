@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendarDate';
 import { findBillAmount } from './bill/amount';
+import { removeAttachments } from './bill/attachments';
 import { findDueDate } from './bill/dueDate';
 import { findIban } from './bill/iban';
 import { findInvoiceNumber } from './bill/invoiceNumber';
@@ -7,7 +8,7 @@ import { findPatientId, type NamedProfile } from './bill/patient';
 import { findProvider } from './bill/provider';
 import type { DocumentText } from './documentText';
 import { findIssueDate } from './issueDate';
-import { analyzeLayout, type Line } from './layout';
+import { analyzeLayout } from './layout';
 import type { LabelRule } from './matches';
 
 interface BillContext {
@@ -31,17 +32,20 @@ export interface ExtractedBill {
 const BILL_DATE_RULES: LabelRule[] = [
   [
     /\b(rechnungs|liquidations|beleg|quittungs|faktura|re|rg|rech|rechn)[. -]*(datum|dat|tag)$/,
-    /\b(datum der rechnung|rechnungs?stellung( am)?)$/,
+    /\b((datum|tag) (der rechnung|des bescheide?s)|rechnungs?stellung( am)?|invoice date)$/,
+    /\brechnungs(-|datum) ?(\/|und|u\.) ?[a-z]+datum$/,
     /\b(rechnungs|re|rg)[. -]*(nr\.?|nummer) ?\/ ?-?datum \S+ \/$/,
   ],
   [
     /^(?!.*(ersetzt|storn|labor|offene|abzueglich|abzgl|laut|lt\.)).*(rechnung|liquidation|honorarnote|\b(re|rg)\b)s?[. -]*(nr\.?|nummer)?( [a-z]{1,4})?( \S*[\d/]\S*)* vom$/,
+    /^\S*(rechnung|liquidation)(?!.*(bestell|auftrag|verordn|rezept|plan)).* nr\.? \S+ vom$/,
+  ],
+  [
+    /\b(abrechnungs|bescheid|kauf|verkaufs|bon)-?datum$/,
+    /^(abgerechnet|berechnet|fakturiert) am$/,
+    /^(quittung|beleg|\S*bescheid)( nr\.?)?( \S+)? vom$/,
   ],
 ];
-
-const PAGE_HEADING_LINE_COUNT = 6;
-const ATTACHMENT_PATTERN =
-  /^anlage\b|(eigen|fremd|dental|praxis)-?labor|labor(rechnung|beleg)|(dental|zahn)technik|materialbeleg/;
 
 export function extractBill(
   text: DocumentText,
@@ -58,32 +62,4 @@ export function extractBill(
     provider: findProvider(lines, knownProviders),
     profileId: findPatientId(lines, profiles),
   };
-}
-
-/** An attached lab bill has its own total, date, number and account. */
-function removeAttachments(lines: Line[]): Line[] {
-  const pageIndexes = new Set(lines.map(line => line.pageIndex));
-  const billLines: Line[] = [];
-  let invoiceNumber: string | null = null;
-  for (const pageIndex of pageIndexes) {
-    const pageLines = lines.filter(line => line.pageIndex === pageIndex);
-    const pageInvoiceNumber = findInvoiceNumber(pageLines);
-    invoiceNumber ??= pageInvoiceNumber;
-    const hasOtherNumber =
-      pageInvoiceNumber !== null && pageInvoiceNumber !== invoiceNumber;
-    if (
-      (hasOtherNumber || hasAttachmentHeading(pageLines)) &&
-      findBillAmount(billLines) !== null
-    ) {
-      break;
-    }
-    billLines.push(...pageLines);
-  }
-  return billLines;
-}
-
-function hasAttachmentHeading(pageLines: Line[]): boolean {
-  return pageLines
-    .slice(0, PAGE_HEADING_LINE_COUNT)
-    .some(({ text }) => ATTACHMENT_PATTERN.test(text) && !/\d,\d\d/.test(text));
 }

@@ -3,11 +3,11 @@ import { findAmounts } from './amounts';
 import { findDates } from './dates';
 import type { Line } from './layout';
 import {
+  findFirstByLabel,
   getUniqueValue,
   hasLabel,
   type LabelRule,
   type Match,
-  selectByLabel,
 } from './matches';
 import { matchesAny } from './words';
 
@@ -27,7 +27,7 @@ const OTHER_DATE_LABELS = [
   /\bgeb\b|geburt|geboren|\*$/,
   /(behandl|leistung|liefer|verordn|rezept|auftrag|antrag|bestell|termin)\S*( (am|vom|datum))?$/,
   /(aufnahme|entlass|eingang|entnahme|zeitraum|faellig|zahlungsziel)\S*( (am|vom|datum))?$/,
-  /\bbis( zum)?$/,
+  /\b(bis|spaetestens|seit)( zum| am)?$/,
 ];
 
 const BARE_DATE_PATTERN = /^\d[\d./ -]*([a-zä]+\.? \d+)?$/i;
@@ -39,9 +39,9 @@ export function findIssueDate(
   labelRules: readonly LabelRule[],
 ): CalendarDate | null {
   const dates = findDates(lines);
-  const [labelledDate] = selectByLabel(dates, labelRules);
-  if (labelledDate !== undefined) {
-    return labelledDate.value;
+  const labelledDate = findFirstByLabel(dates, labelRules);
+  if (labelledDate !== null) {
+    return labelledDate;
   }
 
   const serviceDates = dates.filter(isServiceDate);
@@ -51,9 +51,13 @@ export function findIssueDate(
       !hasOtherLabel(date) &&
       serviceDates.every(({ value }) => value <= date.value),
   );
-  const [letterDate] = selectByLabel(plausibleDates, LETTER_DATE_RULES);
+  const letterDate = findFirstByLabel(plausibleDates, LETTER_DATE_RULES);
   return (
-    letterDate?.value ?? getUniqueValue(plausibleDates.filter(isFallbackDate))
+    letterDate ??
+    getUniqueValue(plausibleDates.filter(isFallbackDate)) ??
+    getUniqueValue(
+      plausibleDates.filter(date => !hasLabel(date, OTHER_DATE_LABELS)),
+    )
   );
 }
 

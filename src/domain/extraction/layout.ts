@@ -16,12 +16,15 @@ export interface Line {
   text: string;
 }
 
-/** As a multiple of the font size. */
+// Distances as multiples of the font size.
 const MAX_NEIGHBOUR_DISTANCE = 2.8;
+const MAX_TITLE_OFFSET = 20;
+
 /** Lines of other columns can lie between a cell and its neighbour. */
 const NEIGHBOUR_LINE_COUNT = 4;
 
-const MIN_ITEM_COLUMN_COUNT = 3;
+export const MIN_TABLE_COLUMN_COUNT = 3;
+
 const ITEM_COLUMN_PATTERN =
   /^(leistung(en|stext|sbeschreibung)?|ziffer|faktor|anz(ahl)?|menge|bezeichnung|beschreibung|artikel|goae|goz|einzelpreis|pos(ition)?)\b/;
 
@@ -57,7 +60,7 @@ export function measureOverlap(first: TextCell, second: TextCell): number {
 /** Whether `cells` are the column titles of a bill's list of services. */
 export function isItemHeader(cells: readonly TextCell[]): boolean {
   return (
-    cells.length >= MIN_ITEM_COLUMN_COUNT &&
+    cells.length >= MIN_TABLE_COLUMN_COUNT &&
     cells.some(cell => ITEM_COLUMN_PATTERN.test(normalizeText(cell.text)))
   );
 }
@@ -78,20 +81,40 @@ function linkCells(
   );
   return line.cells.map(cell => ({
     ...cell,
-    textAbove: findNeighbourText(cell, line.baseline, linesAbove),
-    textBelow: findNeighbourText(cell, line.baseline, linesBelow),
+    textAbove: findNeighbourText(cell, line, linesAbove),
+    textBelow: findNeighbourText(cell, line, linesBelow),
   }));
 }
 
 function findNeighbourText(
   cell: TextCell,
-  baseline: number,
-  lines: TextLine[],
+  line: TextLine,
+  otherLines: TextLine[],
 ): string {
   const maxDistance = MAX_NEIGHBOUR_DISTANCE * cell.fontSize;
-  const neighbour = lines
-    .filter(line => Math.abs(line.baseline - baseline) <= maxDistance)
-    .flatMap(line => line.cells)
-    .find(other => measureOverlap(cell, other) > 0);
+  const neighbour = otherLines
+    .filter(other => Math.abs(other.baseline - line.baseline) <= maxDistance)
+    .map(other => findCellInColumn(cell, line, other))
+    .find(other => other !== undefined);
   return neighbour?.text ?? '';
+}
+
+function findCellInColumn(
+  cell: TextCell,
+  { cells }: TextLine,
+  otherLine: TextLine,
+): TextCell | undefined {
+  // A left-aligned title can end before its right-aligned value begins.
+  const offsetCells = otherLine.cells.filter(
+    other =>
+      other.right < cell.left &&
+      cell.left - other.right <= MAX_TITLE_OFFSET * cell.fontSize &&
+      cells.every(
+        sibling => sibling.right < other.left || sibling.left >= cell.left,
+      ),
+  );
+  return (
+    otherLine.cells.find(other => measureOverlap(cell, other) > 0) ??
+    offsetCells.pop()
+  );
 }

@@ -19,7 +19,13 @@ export type LabelRule = readonly RegExp[];
 
 /** Currency units, remarks in parentheses, colons and dot leaders. */
 const LABEL_NOISE_PATTERN =
-  /(\bin )?(€|\beuro?\b)|\([^)]*\)|[:=_|]|(\. ?){2,}/g;
+  /(\bin )?(€|\beuro?\b)|\([^)]*\)|\[[^\]]*\]|[:=_|()]|(\. ?){2,}/g;
+
+const WEEKDAY_PATTERN =
+  /\b(mon|diens|donners|frei|sams|sonn)tag,?( den)? *$|\bmittwoch,?( den)? *$/;
+/** The second half of a bilingual label, such as "Datum / Date". */
+const TRANSLATION_PATTERN =
+  /\/( ?(invoice|no|number|due|date|total|amount)\b)+/;
 
 /** `pattern` must be global. `parseValue` returns `undefined` to skip a match. */
 export function findMatches<Value>(
@@ -52,6 +58,20 @@ export function selectByLabel<Value>(
     matches.filter(match => matchesAny(match.wrappedLabel, rule)),
   ]);
   return groups.find(group => group.length > 0) ?? [];
+}
+
+/** Like `selectByLabel`, for values that the earliest page states most reliably. */
+export function findFirstByLabel<Value>(
+  matches: readonly Match<Value>[],
+  rules: readonly LabelRule[],
+): Value | null {
+  const labels = rules.flat();
+  const pageIndex = matches.find(match => hasLabel(match, labels))?.line
+    .pageIndex;
+  const pageMatches = matches.filter(
+    ({ line }) => line.pageIndex === pageIndex,
+  );
+  return selectByLabel(pageMatches, rules)[0]?.value ?? null;
 }
 
 export function hasLabel(match: Match<unknown>, rule: LabelRule): boolean {
@@ -101,6 +121,8 @@ export function joinWrappedText(upperText: string, lowerText: string): string {
 
 export function normalizeLabel(text: string): string {
   return normalizeText(text)
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(TRANSLATION_PATTERN, '')
     .replace(LABEL_NOISE_PATTERN, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[ *>]+|[ .#>+-]+$/g, '');

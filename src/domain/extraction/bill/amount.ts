@@ -9,54 +9,28 @@ import {
   selectByLabel,
 } from '../matches';
 import { matchesAny } from '../words';
+import {
+  ARREARS_LABELS,
+  BALANCE_LABELS,
+  DEDUCTION_LABELS,
+  DOWN_PAYMENT_LABELS,
+  EXCLUDED_LABELS,
+  INVOICE_TOTAL_LABELS,
+  QUALIFIER_PATTERN,
+  SURCHARGE_LABELS,
+  TOTAL_RULES,
+  VAGUE_TOTAL_LABELS,
+  VAGUE_TOTAL_SUFFIX_PATTERN,
+} from './amountLabels';
 
 type Amount = Match<number>;
 
-const PAYABLE_LABELS = [
-  /\bzu (zahlen|bezahlen|ueberweisen|entrichten)(der?|des)?( [a-z]*(betrag|anteil|summe)| sind)?$/,
-  /\b(zahl|zahlungs|ueberweisungs|forderungs)(betrag|summe)$/,
+const NON_TOTAL_LABELS = [
+  ...EXCLUDED_LABELS,
+  ...DOWN_PAYMENT_LABELS,
+  ...ARREARS_LABELS,
 ];
-const BALANCE_LABELS = [
-  /\b(rest(betrag|summe|zahlung|forderung)|(offener|faelliger|verbleibender) [a-z]*betrag|noch offen)$/,
-];
-
-/** In order of precedence. */
-const TOTAL_RULES: LabelRule[] = [
-  PAYABLE_LABELS,
-  [
-    /(rechnungs|liquidations|\bend|\b(re|rg|rechn)\.?)[ -]?(end|gesamt)?(betrag|summe|preis)$/,
-    /\bgesamtforderung$/,
-  ],
-  [/\b(ihr |eigen|patienten|privat|beihilfe)anteil$/, ...BALANCE_LABELS],
-  [/\b(gesamt|brutto)[ -]?(betrag|summe|preis|honorar|entgelt|gebuehr)$/],
-  [
-    /\b(ueberweisen|zahlen|begleichen|bitten) sie,?( (bitte|uns|mir|daher|den|die|betrag|von|insgesamt))*$/,
-    /(betrag|summe|honorar|forderung|rechnung|ueberweisung|\bzahlung|gebuehr) (von|in hoehe von|ueber|i\. ?h\. ?v)( insgesamt)?$/,
-    /\b(berechne|liquidiere)n? (ich|wir)( ihnen)?( insgesamt)?$/,
-  ],
-  [/\b(summe|total|gesamt|insgesamt|gesamtkosten|brutto|zusammen)$/],
-  [
-    /^(unser |mein |unsere )?(honorar|betrag|forderung|honorarsumme|summe (der|aller) [a-z]+)$/,
-  ],
-];
-
-/** Words between a label and its amount that do not change the meaning. */
-const QUALIFIER_PATTERN =
-  /(,? (inkl|incl|einschl)\S*( \S+){0,3} (mwst|ust|[a-z]*steuer)| brutto| betraegt| belaeuft sich auf| \d+ ?%| ?\*+)+$/;
-
-const EXCLUDED_LABELS = [
-  /uebertrag|skonto|voraussichtlich|\bdavon\b|\bseite\b|\bnetto[ -]/,
-  /^(enth\S* |zzgl\. )?([\d,]+ ?% )?(mwst|ust|umsatzsteuer|mehrwertsteuer|rabatt|zuzahlung)\b/,
-];
-
-const DOWN_PAYMENT_LABELS = [
-  /\b(an|voraus|teil|akonto|abschlags)zahlung|\b(vorschuss|akonto|angezahlt|guthaben)/,
-  /\b(bereits|bisher|schon|abzgl\.|abzueglich) (\S+ )?(bezahlt|gezahlt|geleistet|erhalten|beglichen|zahlung)/,
-  /\b(geleistete|erhaltene) zahlung|\bzahlung(seingang)? vom/,
-];
-const ARREARS_LABELS = [
-  /mahn(gebuehr|kosten)|verzugszins|saldo|rueckstand|vormonat|offener? (posten|betrag aus|rechnung)/,
-];
+const AMOUNT_CELL_PATTERN = /^\W*[\d.]+,\d\d( ?\S+)?$/;
 
 /** Returns the bill's total before down payments and without arrears. */
 export function findBillAmount(lines: readonly Line[]): number | null {
@@ -64,22 +38,23 @@ export function findBillAmount(lines: readonly Line[]): number | null {
     .filter(({ value }) => value > 0)
     .map(simplifyLabels);
   const candidates = amounts.filter(
-    ({ label }) =>
-      !matchesAny(label, [
-        ...EXCLUDED_LABELS,
-        ...DOWN_PAYMENT_LABELS,
-        ...ARREARS_LABELS,
-      ]),
+    amount =>
+      !matchesAny(amount.label, NON_TOTAL_LABELS) &&
+      !isCarriedOver(amount, amounts),
   );
-  const total = selectTotal(selectByLabel(candidates, TOTAL_RULES), amounts);
+  const totals = selectByLabel(excludeLaterPages(candidates), TOTAL_RULES);
+  const total =
+    totals.length > 0
+      ? selectTotal(totals, amounts)
+      : findUnlabelledTotal(candidates);
   return total === undefined
     ? null
-    : removeAdjustments(total, candidates, amounts);
+    : removePayments(followCalculation(total, amounts), candidates, amounts);
 }
 
 function simplifyLabels(amount: Amount): Amount {
   // The title of a column of amounts does not label its first row as the total.
-  const isInColumn = /^\W*[\d.]+,\d\d( ?\S+)?$/.test(amount.cell.textBelow);
+  const isInColumn = AMOUNT_CELL_PATTERN.test(amount.cell.textBelow);
   return {
     ...amount,
     label: amount.label.replace(QUALIFIER_PATTERN, ''),
@@ -89,10 +64,29 @@ function simplifyLabels(amount: Amount): Amount {
   };
 }
 
+function isCarriedOver({ value, line }: Amount, amounts: Amount[]): boolean {
+  return amounts.some(
+    other =>
+      other.value === value &&
+      other.line.pageIndex > line.pageIndex &&
+      other.label.includes('uebertrag'),
+  );
+}
+
+/** Pages after the one with the "Rechnungsbetrag" hold enclosures and instalment offers. */
+function excludeLaterPages(candidates: Amount[]): Amount[] {
+  const invoiceTotal = candidates.find(amount =>
+    hasLabel(amount, INVOICE_TOTAL_LABELS),
+  );
+  return candidates.filter(
+    ({ line }) => line.pageIndex <= (invoiceTotal?.line.pageIndex ?? Infinity),
+  );
+}
+
 /** Different totals with equal labels are accepted only if arithmetic explains them. */
 function selectTotal(totals: Amount[], amounts: Amount[]): Amount | undefined {
   const values = getDistinctValues(totals);
-  if (values.length <= 1) {
+  if (values.length === 1) {
     return totals[0];
   }
   const sumOfValues = sumCents(values, value => value);
@@ -107,34 +101,86 @@ function selectTotal(totals: Amount[], amounts: Amount[]): Amount | undefined {
   );
 }
 
-function removeAdjustments(
+/** Accepts the largest amount if its wording or the sum of the rows above confirms it. */
+function findUnlabelledTotal(candidates: Amount[]): Amount | undefined {
+  const rows = selectLastInLine(candidates);
+  const maxCents = Math.max(...rows.map(({ value }) => value));
+  return rows
+    .filter(({ value }) => value === maxCents)
+    .find(amount => {
+      const rowsAbove = rows.slice(0, rows.indexOf(amount));
+      const hasTotalWording =
+        (hasLabel(amount, VAGUE_TOTAL_LABELS) &&
+          !amount.label.includes('zwischen')) ||
+        VAGUE_TOTAL_SUFFIX_PATTERN.test(amount.textAfter);
+      return (
+        hasTotalWording || sumCents(rowsAbove, row => row.value) === maxCents
+      );
+    });
+}
+
+function selectLastInLine(amounts: Amount[]): Amount[] {
+  return amounts.filter(({ line }, index) => amounts[index + 1]?.line !== line);
+}
+
+/** Returns the printed result of the deductions and surcharges that follow `total`. */
+function followCalculation(total: Amount, amounts: Amount[]): Amount {
+  const laterRows = selectLastInLine(amounts).filter(
+    ({ line }) => line.index > total.line.index,
+  );
+  let result = total;
+  let runningCents = total.value;
+  for (const row of laterRows) {
+    if (
+      matchesAny(row.label, [
+        ...DOWN_PAYMENT_LABELS,
+        ...ARREARS_LABELS,
+        /skonto/,
+      ])
+    ) {
+      break;
+    } else if (
+      row.value === runningCents &&
+      !matchesAny(row.label, DEDUCTION_LABELS)
+    ) {
+      result = row;
+    } else if (matchesAny(row.label, DEDUCTION_LABELS)) {
+      runningCents -= row.value;
+    } else if (matchesAny(row.label, SURCHARGE_LABELS)) {
+      runningCents += row.value;
+    } else {
+      break;
+    }
+  }
+  return result;
+}
+
+/** Undoes the effect of down payments and arrears, returning printed amounts only. */
+function removePayments(
   total: Amount,
   candidates: Amount[],
   amounts: Amount[],
 ): number | null {
   const downPaymentCents = sumLabelledAmounts(amounts, DOWN_PAYMENT_LABELS);
   const arrearsCents = sumLabelledAmounts(amounts, ARREARS_LABELS);
-  const unadjustedCents = total.value + downPaymentCents - arrearsCents;
-  const isUnadjustedPrinted = candidates.some(
-    amount =>
-      amount.value === unadjustedCents &&
-      hasLabel(amount, [/summe|betrag|gesamt|total|honorar|wert$/]),
-  );
-  if (isUnadjustedPrinted) {
-    return unadjustedCents;
+  const originalCents = total.value + downPaymentCents - arrearsCents;
+  if (
+    candidates.some(
+      amount =>
+        amount.value === originalCents &&
+        hasLabel(amount, [...VAGUE_TOTAL_LABELS, /anteil$/]),
+    )
+  ) {
+    return originalCents;
   }
-  if (downPaymentCents === 0 || !isBalance(total)) {
+  if (downPaymentCents === 0 || !hasLabel(total, BALANCE_LABELS)) {
     return total.value;
   }
-  const otherTotals = selectByLabel(
+  const largerTotals = selectByLabel(
     candidates.filter(({ value }) => value > total.value),
     TOTAL_RULES,
   );
-  return selectTotal(otherTotals, amounts)?.value ?? null;
-}
-
-function isBalance(amount: Amount): boolean {
-  return hasLabel(amount, [...PAYABLE_LABELS, ...BALANCE_LABELS]);
+  return selectTotal(largerTotals, amounts)?.value ?? null;
 }
 
 function sumLabelledAmounts(amounts: Amount[], labels: LabelRule): number {

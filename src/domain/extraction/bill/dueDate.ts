@@ -15,8 +15,8 @@ import {
 import { normalizeText } from '../words';
 
 const DUE_DATE_LABELS = [
-  /\b(faellig|zahlbar|zu zahlen)( (ohne abzug|netto|am|bis|zum|spaetestens))*$/,
-  /\b(faelligkeit(sdatum|stermin|stag)?|zahl(ungs)?(ziel|termin|frist))( (ist|endet|der|am|bis|zum))*$/,
+  /\b(faellig|zahlbar|zu zahlen|due date)( (ohne abzug|netto|am|bis|zum|spaetestens))*$/,
+  /\b(faelligkeit(sdatum|stermin|stag)?|zahl(ungs)?(ziel|termin|frist|tag))( (ist|endet|der|am|bis|zum))*$/,
 ];
 
 /** These need a sentence about payment, as they also introduce treatment periods. */
@@ -28,7 +28,7 @@ const DEADLINE_LABELS = [
 const PAYMENT_PATTERN =
   /\b(be|ein|rest)?zahl|ueberweis|begleich|ausgleich|auszugleichen|faellig|entricht|konto\b|betrag|\bnetto\b|ohne abzug|geldeingang/;
 const OTHER_DEADLINE_PATTERN =
-  /einw(a|ae|e)nd|widerspruch|reklam|umtausch|rueckgabe|ratenzahlung|teilzahlung|gueltig|einreich|einzureichen/;
+  /einw(a|ae|e)nd|widerspruch|reklam|umtausch|rueckgabe|ratenzahlung|teilzahlung|gueltig|garantie|einreich|einzureichen/;
 /** The statutory default clause (§ 286 BGB) is not the payment term. */
 const DEFAULT_CLAUSE_PATTERN = /verzug/;
 const DISCOUNT_AFTER_PATTERN =
@@ -41,14 +41,14 @@ const SENTENCE_END_PATTERN =
 
 /** The word before a time unit, or the last word of a line, as the unit may wrap. */
 const TERM_COUNT_PATTERN =
-  /\b[\da-zäöüß]+(?= (?:kalender|tag|woche|monat)|$)/gi;
-const TERM_UNIT_PATTERN = /^\S+ (?:kalender)?(tag|woche|monat)/i;
+  /\b[\da-zäöüß]+(?=[ -](?:kalender|tag|woche|monat)|$)/gi;
+const TERM_UNIT_PATTERN = /^[^ -]+[ -](?:kalender)?(tag|woche|monat)/i;
 const TERM_LABELS = [
   /\b(innerhalb|innerh|binnen|in|spaetestens|frist)( (von|v|der|den|naechsten|kommenden))*$/,
   /\b(zahlungs[a-z]+|zahlbar|zahlung|faellig(keit)?|ziel|netto)( von| betraegt| nach)?$/,
 ];
 const TERM_SUFFIX_PATTERN =
-  /^(netto|rein netto|ohne abzug|(nach|ab) (dem )?(rechnung|erhalt|zugang))/;
+  /^\S+ (netto|rein netto|ohne abzug|(nach|ab) (dem )?(rechnung|erhalt|zugang))/;
 
 const NUMBER_WORDS = new Map(
   Object.entries({
@@ -148,7 +148,7 @@ function addTerm(
 function isAboutPayment(match: Match<CalendarDate>): boolean {
   const sentence = getSentence(match);
   return (
-    PAYMENT_PATTERN.test(`${match.label} ${sentence}`) &&
+    PAYMENT_PATTERN.test(`${getLastSentence(match.label)} ${sentence}`) &&
     !OTHER_DEADLINE_PATTERN.test(sentence)
   );
 }
@@ -164,9 +164,13 @@ function isDiscountDeadline({
 }
 
 function getSentence({ wrappedLabel, textAfter }: Match<CalendarDate>): string {
-  const start = wrappedLabel.split(SENTENCE_END_PATTERN).pop() ?? '';
+  const start = getLastSentence(wrappedLabel);
   const [end = ''] = textAfter.startsWith('.')
     ? []
     : textAfter.split(SENTENCE_END_PATTERN);
   return `${start} ${end}`;
+}
+
+function getLastSentence(text: string): string {
+  return text.split(SENTENCE_END_PATTERN).pop() ?? '';
 }

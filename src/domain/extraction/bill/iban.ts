@@ -9,7 +9,7 @@ const IBAN_START_PATTERN = /[A-Z] ?[A-Z](?= ?\d ?\d)|^[A-Z]$/g;
 /** Accounts for other purposes, and the patient's own account in a direct debit. */
 const OTHER_ACCOUNT_LABELS = [
   /spende|foerderverein|barbetrag|taschengeld|nicht mehr|\b(alte|bisherige)s? (konto|bankverbindung|iban)/,
-  /\bihre?[mrs]? (konto|iban|bankverbindung|girokonto)|lastschrift|abgebucht|eingezogen|zahlungspflichtige|\bzahler/,
+  /\bihre?[mrs]? (konto|iban|bankverbindung|girokonto)|lastschrift|mandat|\bkaeufer|abgebucht|eingezogen|zahlungspflichtige|\bzahler/,
 ];
 const PAYMENT_ACCOUNT_LABELS = [
   /ueberweis|zahlbar|zahlung|zahlen|empfaenger|\bneue/,
@@ -23,8 +23,11 @@ export function findIban(lines: readonly Line[]): string | null {
     ({ value }) => !otherIbans.includes(value),
   );
   const iban =
-    providerIbans.find(match => hasLabel(match, PAYMENT_ACCOUNT_LABELS)) ??
-    providerIbans[0];
+    providerIbans.find(
+      match =>
+        match.line.pageIndex === providerIbans[0]?.line.pageIndex &&
+        hasLabel(match, PAYMENT_ACCOUNT_LABELS),
+    ) ?? providerIbans[0];
   return iban?.value ?? null;
 }
 

@@ -1,11 +1,16 @@
 import type { Line } from '../layout';
-import { findMatches, type LabelRule, selectByLabel } from '../matches';
+import {
+  findFirstByLabel,
+  findMatches,
+  type LabelRule,
+  type Match,
+} from '../matches';
 
 const NUMBER_PARTS = [
   /(?<![\wäöüß])/,
   /(?:(?!(?:[A-Z]+\.?-)?N[RO]\b|BON |BELEG )[A-Z]{1,5}[ ./_-]){0,2}/, // "PT " in "PT 118/26"
   /[A-Za-z]{0,5}\d[A-Za-z\d]*/,
-  /(?:(?:[./_-]| [/-] (?=[A-Z]*\d))[A-Za-z\d]+| \d+(?!\d|[.,:]\d|\. [A-Z][a-zä]+ \d))*/,
+  /(?:(?:[./_-]| [/-] (?=[A-Z]*\d)(?!\d\d?\.\d\d?\.\d))[A-Za-z\d]+| \d+(?!\d|[.,:]\d|\. [A-Z][a-zä]+ \d))*/,
 ];
 const NUMBER_PATTERN = new RegExp(
   NUMBER_PARTS.map(part => part.source).join(''),
@@ -18,23 +23,29 @@ const DATE_OR_AMOUNT_PATTERN =
 /** In order of precedence. */
 const NUMBER_RULES: LabelRule[] = [
   [
-    /(rechnung|liquidation|honorarnote|faktura)s?[ -]*(nr|nummer|no)( lautet| ?\/ ?[a-z.-]+)?$/,
+    /(rechnung|liquidation|honorarnote|faktura)s?[ -]*(nr|nummer|no)( lautet|\.? ?\/ ?[a-z.-]+|[.,]? (- )?(bitte|bei)[a-z ]+ angeben!?)?$/,
     /\b(re|rg|rech|rechn|r|liq)[. -]*(nr|nummer)$/,
     /\b(nr\.|nummer) der rechnung$/,
+    /\binvoice (no|number)$/,
   ],
-  [/^([a-z-]+ )?[a-z-]*(rechnung|liquidation|honorarnote)$/],
+  [/^([a-z-]+ |[a-z]+ ?\/ ?)?[a-z-]*(rechnung|liquidation|honorarnote)$/],
   [
     /(beleg|quittung|bon|bescheid)s?[ -]*(nr|nummer)$/,
     /^(kassen)?(beleg|quittung|bon)$/,
   ],
   [
-    /(rechnung|liquidation|honorarnote|quittung)( (nach|gemaess) \S+| ?\/ ?[a-z]+)?,? (nr|nummer)$/,
+    /(rechnung|liquidation|honorarnote|quittung)( (nach|gemaess) (goae|goz|gop|gebueh)| ?\/ ?[a-z]+| vom \S+)?,? (nr|nummer)$/,
   ],
+  [/\b(kassen|buchungs|rechnungs)zeichen$/],
 ];
 
 /** A correction names the bill that it replaces. */
 const OTHER_BILL_PATTERN =
   /\b(ersetzt|storniert|storno|urspruenglich|zur rechnung|offene rechnung|fremdlabor|laborrechnung)/;
+
+const BARE_LABEL_PATTERN = /^(nr|nummer)$/;
+const TITLE_PATTERN = /(rechnung|liquidation|honorarnote|quittung)\b/;
+const MAX_TITLE_DISTANCE_LINE_COUNT = 3;
 
 export function findInvoiceNumber(lines: readonly Line[]): string | null {
   const numbers = findMatches(lines, NUMBER_PATTERN, (result, cell) =>
@@ -42,8 +53,45 @@ export function findInvoiceNumber(lines: readonly Line[]): string | null {
       ? undefined
       : result[0],
   ).filter(
-    ({ label, textAfter }) =>
-      !OTHER_BILL_PATTERN.test(label) && !/^(tage|wochen)/.test(textAfter),
+    match => !OTHER_BILL_PATTERN.test(match.label) && !isStartOfText(match),
   );
-  return selectByLabel(numbers, NUMBER_RULES)[0]?.value ?? null;
+  return (
+    findFirstByLabel(numbers, NUMBER_RULES) ??
+    numbers.find(
+      ({ label, line }) =>
+        BARE_LABEL_PATTERN.test(label) && isBelowTitle(line, lines),
+    )?.value ??
+    null
+  );
+}
+
+function isBelowTitle({ index, text }: Line, lines: readonly Line[]): boolean {
+  const isServiceRow = /\d,\d\d/.test(text);
+  return (
+    !isServiceRow &&
+    lines.some(
+      line =>
+        line.index <= index &&
+        index - line.index <= MAX_TITLE_DISTANCE_LINE_COUNT &&
+        TITLE_PATTERN.test(line.text),
+    )
+  );
+}
+
+/** A postcode or a quantity can start the text next to the title "Rechnung". */
+function isStartOfText({
+  value,
+  cell,
+  label,
+  wrappedLabel,
+}: Match<string>): boolean {
+  const hasNumberLabel = [label, wrappedLabel].some(text =>
+    /(nr|nummer)$/.test(text),
+  );
+  return (
+    !hasNumberLabel &&
+    cell.text.startsWith(value) &&
+    cell.text !== value &&
+    !cell.text.includes(' vom ')
+  );
 }

@@ -15,7 +15,7 @@ export interface NamedProfile {
 
 /** Capitalized words that precede a name without being part of it. */
 const NON_NAME_PATTERN =
-  /(?:Pat|Patient(?:in|en)?|Bewohner(?:in)?|Klient(?:in)?|Kund(?:e|in)|Person|Name|Kind(?:es)?|Tochter|Sohn(?:es)?|Ihre?[mnrs]?|Für|Herrn?|Frau|Geb|Geburtsdatum)\b/;
+  /(?:Pat|Patient(?:in|en)?|Bewohner(?:in)?|Klient(?:in)?|Kund(?:e|in)|Person|Name|Kind(?:es)?|Tochter|Sohn(?:es)?|Ihre?[mnrs]?|Für|Behandlung|Aufenthalt|Untersuchung|Betreuung|Versorgung|Herrn?|Frau|Geb|Geburtsdatum)\b/;
 const NAME_WORD = `(?!${NON_NAME_PATTERN.source})[A-ZÀ-ÞĀ-ž][A-Za-zÀ-ž-]+`;
 const NAME_PATTERN = new RegExp(
   `(?<![A-Za-zÀ-ž])${NAME_WORD}(?:,? (?:von |van |de )?${NAME_WORD})*`,
@@ -27,10 +27,10 @@ const PATIENT_RULES: LabelRule[] = [
   [
     /\b(pat|patient(en|in|\/-?in|enname)?|behandelte(r| person)?|behandelt wurde)( herrn?| frau)?$/,
     /\b(bewohner|klient|leistungsempfaenger|fahrgast|pflegebeduerftiger?)(\/?in)?( herrn?| frau)?$/,
-    /\b(tochter|sohn(es)?|kind(es)?|ehe(frau|mann(es)?)|(befoerderte|versorgte|betreute) person)$/,
+    /\b(tochter|sohn(es)?|kind(es)?|ehe(frau|mann(es)?)|(befoerderte|untersuchte|versorgte|betreute) person)$/,
   ],
   [
-    /\b(behandlung|leistungen|bemuehungen|untersuchung|betreuung|versorgung|rechnung) (von|bei|fuer)( herrn| frau)?$/,
+    /\b(behandlung|aufenthalt|leistungen|bemuehungen|untersuchung|betreuung|versorgung|rechnung) (von|bei|fuer)( herrn| frau)?$/,
   ],
 ];
 const WEAK_PATIENT_LABELS = [
@@ -39,7 +39,7 @@ const WEAK_PATIENT_LABELS = [
 
 const BIRTH_DATE_PATTERN = /^,? ?(geb|\*)/;
 const PROVIDER_PATTERN =
-  /\b(dr|prof|st)\.|praxis|klinik|apotheke|(str\.|strasse|weg|platz|allee) \d/;
+  /\b(dr|prof|st|inh)\.|inhaber|hebamme|praxis|klinik|apotheke|(str\.|strasse|weg|platz|allee) \d/;
 
 /** Returns the id of the treated person, who is not always the addressee. */
 export function findPatientId(

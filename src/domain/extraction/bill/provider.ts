@@ -13,9 +13,9 @@ const PROVIDER_PATTERNS = [
 ];
 
 const OTHER_TEXT_PATTERNS = [
-  /(rechnung|liquidation|honorarnote|quittung|bescheid|beleg|erinnerung)(s-?(nr|nummer|datum|betrag))?\b/,
+  /((?<!ab|ver)rechnung|kostenabrechnung|^abrechnung|liquidation|honorarnote|quittung|bescheid|beleg|erinnerung)(s-?(nr|nummer|datum|betrag))?\b/,
   /^(herrn?|frau|familie|an|sehr|liebe|patient(in)?|seite|kopie|original|duplikat|datum|tel|iban|fuer)\b/,
-  /im auftrag|einsender|ueberweis|verordn|behandl|leistungen|bank\b|sparkasse|[:@]|www\.|\d{3}|\d\.\d/,
+  /im auftrag|einsender|ueberweis|verordn|behandl|leistungen|bank\b(?! gmbh)|sparkasse|[:@]|www\.|\d{3}|\d\.\d/,
   /^((fach)?(zahn)?(arzt|aerztin|aerzte)|chef(arzt|aerztin)) (fuer|der)\b/,
 ];
 

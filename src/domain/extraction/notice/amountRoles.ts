@@ -1,5 +1,10 @@
 import { findAmounts } from '../amounts';
-import { type Cell, type Line, measureOverlap } from '../layout';
+import {
+  type Cell,
+  type Line,
+  measureOverlap,
+  MIN_TABLE_COLUMN_COUNT,
+} from '../layout';
 import { joinWrappedText, type Match, normalizeLabel } from '../matches';
 
 type AmountRole = 'claimed' | 'reimbursed' | 'deductible' | 'other';
@@ -12,7 +17,7 @@ export interface NoticeAmount extends Match<number> {
 /** Labels and column titles. The first matching pattern applies. */
 const ROLE_PATTERNS: [RegExp, AmountRole][] = [
   [/selbstbe(halt|teil)|kostendaempf|^(sb|kdp)$/, 'deductible'],
-  [/\d ?(%|v\. ?h\.) (von|aus) [\d.,]+$/, 'reimbursed'],
+  [/^(?!.*faehig).*\d ?(%|v\. ?h\.)( (von|aus) [\d.,]+)?$/, 'reimbursed'],
   [
     /faehig|anerkannt|beruecksichtig|nicht |kuerzung|abzug|eigen(anteil|behalt)|satz$|% (von|aus)$/,
     'other',
@@ -22,7 +27,7 @@ const ROLE_PATTERNS: [RegExp, AmountRole][] = [
     'other',
   ],
   [
-    /rechnung|rechn\.|aufwendung|eingereicht|beantragt|geltend|belegbetrag|^(gesamt)?(betrag|kosten)$/,
+    /rechnung|rechn\.|aufwendung|aufwand|eingereicht|beantragt|geltend|belegbetrag|^(gesamt)?(betrag|kosten)$/,
     'claimed',
   ],
   [
@@ -30,10 +35,6 @@ const ROLE_PATTERNS: [RegExp, AmountRole][] = [
     'reimbursed',
   ],
 ];
-
-const MIN_COLUMN_COUNT = 3;
-/** In points. A left-aligned title can end before its right-aligned amounts begin. */
-const MAX_COLUMN_OFFSET = 40;
 
 /** Returns all amounts, each with the role that its column title or label gives it. */
 export function classifyAmounts(lines: readonly Line[]): NoticeAmount[] {
@@ -52,7 +53,7 @@ export function classifyAmounts(lines: readonly Line[]): NoticeAmount[] {
     }
     const isTableRow =
       amounts.length > 1 &&
-      line.cells.length >= MIN_COLUMN_COUNT &&
+      line.cells.length >= MIN_TABLE_COLUMN_COUNT &&
       titleCells.length > 0;
     for (const amount of amounts) {
       const role = isTableRow
@@ -72,14 +73,11 @@ function isTitleLine({ cells, text }: Line): boolean {
 }
 
 function getColumnRole(cell: Cell, titleCells: Cell[]): AmountRole | undefined {
+  // A left-aligned title can end before its right-aligned amounts begin.
   const titleCell =
     titleCells.find(title => measureOverlap(cell, title) > 0) ??
     titleCells
-      .filter(
-        title =>
-          title.left < cell.left &&
-          measureOverlap(cell, title) > -MAX_COLUMN_OFFSET,
-      )
+      .filter(title => title.left < cell.left)
       .sort((first, second) => second.left - first.left)[0];
   return titleCell === undefined ? undefined : getTitleRole(titleCell);
 }

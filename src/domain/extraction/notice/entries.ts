@@ -27,8 +27,9 @@ export interface NoticeEntry {
 
 const MAX_BLOCK_LINE_COUNT = 8;
 const MAX_HEADING_LINE_COUNT = 4;
+/** A line of totals, with a label or with nothing but amounts. */
 const SUMMARY_PATTERN =
-  /summe|\bgesamt|insgesamt|uebertrag|\bihren aufwendungen/;
+  /summe|\bgesamt|insgesamt|uebertrag|\bihren aufwendungen|^([\d.]+,\d\d( ?€| eur)? ?)+$/;
 
 export function findEntries(
   lines: readonly Line[],
@@ -36,24 +37,29 @@ export function findEntries(
   profileNames: string[],
 ): NoticeEntry[] {
   const itemAmounts = amounts.filter(
-    ({ line }) =>
-      /[a-z]{4}|\d\.\d\d?\./.test(line.text) &&
-      !SUMMARY_PATTERN.test(line.text),
+    ({ line }) => !SUMMARY_PATTERN.test(line.text),
   );
   const namesByLine = lines.map(line => findNames(line.text, profileNames));
 
   return pairAmounts(itemAmounts).map(({ claimed, reimbursed }) => {
     const firstLineIndex = claimed.line.index;
     const lastLineIndex = reimbursed.line.index;
-    const deductibleCents =
-      amounts
-        .slice(amounts.indexOf(claimed), amounts.indexOf(reimbursed))
-        .find(({ role }) => role === 'deductible')?.value ?? 0;
+    const deductible = amounts.find(
+      ({ role, line }) =>
+        role === 'deductible' &&
+        line.index >= firstLineIndex &&
+        line.index <= lastLineIndex,
+    );
+    const deductibleCents = deductible?.value ?? 0;
+    // A deductible that precedes the result has already been subtracted from it.
+    const isNet =
+      deductible !== undefined &&
+      amounts.indexOf(deductible) < amounts.indexOf(reimbursed);
     return {
       firstLineIndex,
       lastLineIndex,
       claimedCents: claimed.value,
-      reimbursedCents: reimbursed.value + deductibleCents,
+      reimbursedCents: reimbursed.value + (isNet ? deductibleCents : 0),
       deductibleCents,
       dates: findEntryDates(lines, firstLineIndex, lastLineIndex),
       // The person is named in the entry or in the nearest heading above it.

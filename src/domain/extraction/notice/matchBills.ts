@@ -44,7 +44,7 @@ export function matchBills(
   return entries.flatMap(entry => {
     const pairing = pairings.find(other => other.entry === entry);
     // Two amounts with neither a bill nor a date are more likely a summary.
-    if (pairing === undefined && entry.dates.length === 0) {
+    if (!hasKnownAmount(entry, bills) && entry.dates.length === 0) {
       return [];
     }
     return {
@@ -68,7 +68,7 @@ function mergeSplitEntries(
       entry =>
         hasBillDate(entry, bill) &&
         !hasOtherPerson(entry, bill) &&
-        bills.every(other => listMatchingParts(entry, other).length === 0),
+        !hasKnownAmount(entry, bills),
     );
     const [firstPart] = parts;
     if (
@@ -103,6 +103,13 @@ function listMatchingParts(
   return parts
     .filter(([, cents]) => cents === claimedCents)
     .map(([carePart]) => carePart);
+}
+
+function hasKnownAmount(
+  entry: NoticeEntry,
+  bills: readonly CandidateBill[],
+): boolean {
+  return bills.some(bill => listMatchingParts(entry, bill).length > 0);
 }
 
 function listPairings(

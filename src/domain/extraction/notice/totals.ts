@@ -20,7 +20,7 @@ const PAYMENT_RULES: LabelRule[] = [
   ],
 ];
 const PAYMENT_SUFFIX_PATTERN =
-  /^(wird|werden|wurden?|haben wir)\b[^.]*(ueberwiesen|ausgezahlt)|^ueberweisen wir/;
+  /^(wird|werden|wurden?|haben wir)\b[^.]*(ueberwiesen|ausgezahlt)|^(ueberweisen wir|ueberwiesen|ausgezahlt)/;
 
 /** These can name the total before or after the deductible. */
 const TOTAL_PATTERN = /summe|gesamt|beihilfe|erstatt|leistung|erhalten/;
