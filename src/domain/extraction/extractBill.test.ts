@@ -34,6 +34,7 @@ describe('bill date', () => {
   it.each([
     'Geburtsdatum: 12.08.1974 | Rechnungsdatum: 04.03.2026',
     'geboren am | Rg.-Datum\n12.08.74 | 4.3.26',
+    'Ihr Antrag vom | Datum\n15.02.2026 | 04.03.2026',
     'RE-DATUM 2026-03-04',
     'Verordnung vom 01.02.2026\nRechnung Nr. 12 vom 04.03.2026',
     'Frankfurt am Main, den 4. März 2026',
@@ -46,6 +47,7 @@ describe('bill date', () => {
 
   it.each([
     'geb. 12.08.1974',
+    'Aufenthalt 01.02.2026 - 05.02.2026',
     'Rechnungsdatum: 31.02.2026',
     'Datum | Leistung | Betrag\n12.02.2026 | Beratung | 10,72',
   ])('is null for %j', page => {

@@ -37,7 +37,7 @@ const BILL_DATE_RULES: LabelRule[] = [
     /\b(rechnungs|re|rg)[. -]*(nr\.?|nummer) ?\/ ?-?datum \S+ \/$/,
   ],
   [
-    /^(?!.*(ersetzt|storn|labor|offene|abzueglich|abzgl|laut|lt\.)).*(rechnung|liquidation|honorarnote|\b(re|rg)\b)s?[. -]*(nr\.?|nummer)?( [a-z]{1,4})?( \S*[\d/]\S*)* vom$/,
+    /^(?!.*(ersetzt|storn|labor|offene|abzueglich|abzgl|laut|lt\.)).*(rechnung|liquidation|honorarnote|\b(re|rg)\b)s?[. -]*(nr\.?|nummer)?( [a-z]{1,4})?( [^\s\d/]*[\d/]\S*){0,4} (vom|v)$/,
     /^\S*(rechnung|liquidation)(?!.*(bestell|auftrag|verordn|rezept|plan)).* nr\.? \S+ vom$/,
   ],
   [

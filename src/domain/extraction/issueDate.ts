@@ -15,13 +15,19 @@ import { matchesAny } from './words';
 const LETTER_DATE_RULES: LabelRule[] = [
   [
     /\b(ausstellungs|erstellungs|erstell|brief)(datum|tag)$/,
-    /\b(ausgestellt|erstellt)( am)?$/,
+    /\b(ausgestellt|erstellt)(( in \S+)? am)?$/,
   ],
   [/(^|[\d,·•/] ?| - )datum( ?\/ ?(uhr)?zeit)?$/],
   [/^(\d{5} )?[a-z./-]+( [a-z./-]+){0,3} ?(,|, am|, d|,? den)$/], // "Bad Tölz, den"
 ];
 
-const FALLBACK_DATE_LABELS = [/^(vom|den|am)$/, /\bdatum$/, /^druckdatum$/];
+const FALLBACK_DATE_LABELS = [
+  /^(vom|den|am)$/,
+  /\bdatum$/,
+  /^(druckdatum|stand)$/,
+  /(datum|\d{5}) [a-z -]+,$/,
+  /rechnung \S+ [/·]$/,
+];
 
 const OTHER_DATE_LABELS = [
   /\bgeb\b|geburt|geboren|\*$/,
@@ -31,6 +37,7 @@ const OTHER_DATE_LABELS = [
 ];
 
 const BARE_DATE_PATTERN = /^\d[\d./ -]*([a-zä]+\.? \d+)?$/i;
+const PERIOD_PATTERN = /\d\.\d{0,4} ?(-|bis) ?\d\d?\.\d/;
 const TIME_PATTERN = /\b\d\d?:\d\d\b/;
 
 /** Returns the date of the document. `labelRules` precede the rules for any letter. */
@@ -49,6 +56,7 @@ export function findIssueDate(
     date =>
       !serviceDates.includes(date) &&
       !hasOtherLabel(date) &&
+      !PERIOD_PATTERN.test(date.cell.text) &&
       serviceDates.every(({ value }) => value <= date.value),
   );
   const letterDate = findFirstByLabel(plausibleDates, LETTER_DATE_RULES);

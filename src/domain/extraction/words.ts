@@ -1,7 +1,11 @@
 /** Returns `text` in the form that all rules are written for: "Fällig" is "faellig". */
 export function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  // Most cells are ASCII, and `normalize` is a call into the platform on Hermes.
+  if (!/[^ -~]/.test(lowerCaseText)) {
+    return lowerCaseText;
+  }
+  return lowerCaseText
     .replace(/ä/g, 'ae')
     .replace(/ö/g, 'oe')
     .replace(/ü/g, 'ue')

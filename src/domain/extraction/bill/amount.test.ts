@@ -50,6 +50,19 @@ describe('findBillAmount', () => {
       'Rechnungsbetrag | 75,00\nMahngebühr | 2,50\nZu zahlen | 77,50',
     ],
     ['a settled balance', 'Endpreis | 75,00\nNoch zu zahlen | 0,00'],
+    [
+      'a partial payment',
+      'Gesamtbetrag | 75,00\nBezahlt | 25,00\nZu zahlen | 50,00',
+    ],
+    [
+      'an estimated own share',
+      'Gesamtbetrag | 75,00\nVoraussichtlicher Zuschuss | 50,00\nEigenanteil | 25,00',
+    ],
+    [
+      'an instalment offer',
+      'Gesamt | 75,00\nBei Ratenzahlung beträgt der Gesamtbetrag 81,00 €',
+    ],
+    ['net, tax and gross columns', 'Summe | 63,03 | 11,97 | 75,00'],
     ['cash tendered', 'Total | 75,00\nGegeben | 100,00\nRückgeld | 25,00'],
   ])('finds the total with %s', (_, page) => {
     expect(readAmount(page)).toBe(7500);

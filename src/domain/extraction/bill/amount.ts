@@ -6,6 +6,7 @@ import {
   hasLabel,
   type LabelRule,
   type Match,
+  normalizeLabel,
   selectByLabel,
 } from '../matches';
 import { matchesAny } from '../words';
@@ -14,6 +15,7 @@ import {
   BALANCE_LABELS,
   DEDUCTION_LABELS,
   DOWN_PAYMENT_LABELS,
+  ESTIMATE_PATTERN,
   EXCLUDED_LABELS,
   INVOICE_TOTAL_LABELS,
   QUALIFIER_PATTERN,
@@ -30,6 +32,7 @@ const NON_TOTAL_LABELS = [
   ...DOWN_PAYMENT_LABELS,
   ...ARREARS_LABELS,
 ];
+const NUMBER_CELL_PATTERN = /^[\d.,]+( ?(€|EUR))?$/;
 const AMOUNT_CELL_PATTERN = /^\W*[\d.]+,\d\d( ?\S+)?$/;
 
 /** Returns the bill's total before down payments and without arrears. */
@@ -37,10 +40,12 @@ export function findBillAmount(lines: readonly Line[]): number | null {
   const amounts = findAmounts(lines)
     .filter(({ value }) => value > 0)
     .map(simplifyLabels);
+  const carryOvers = amounts.filter(({ label }) => label.includes('uebertrag'));
   const candidates = amounts.filter(
     amount =>
       !matchesAny(amount.label, NON_TOTAL_LABELS) &&
-      !isCarriedOver(amount, amounts),
+      !isCarriedOver(amount, carryOvers) &&
+      !isEstimate(amount, amounts),
   );
   const totals = selectByLabel(excludeLaterPages(candidates), TOTAL_RULES);
   const total =
@@ -57,19 +62,42 @@ function simplifyLabels(amount: Amount): Amount {
   const isInColumn = AMOUNT_CELL_PATTERN.test(amount.cell.textBelow);
   return {
     ...amount,
-    label: amount.label.replace(QUALIFIER_PATTERN, ''),
+    label: getRowLabel(amount).replace(QUALIFIER_PATTERN, ''),
     wrappedLabel: isInColumn
       ? ''
       : amount.wrappedLabel.replace(QUALIFIER_PATTERN, ''),
   };
 }
 
-function isCarriedOver({ value, line }: Amount, amounts: Amount[]): boolean {
-  return amounts.some(
-    other =>
-      other.value === value &&
-      other.line.pageIndex > line.pageIndex &&
-      other.label.includes('uebertrag'),
+/** In a row such as "Summe | net | tax | gross", the label belongs to the last number. */
+function getRowLabel({ cell, line, label }: Amount): string {
+  const [firstCell, ...otherCells] = line.cells.filter(
+    ({ text }) => normalizeLabel(text) !== '',
+  );
+  const isNumberRow =
+    otherCells.length > 1 &&
+    otherCells.every(({ text }) => NUMBER_CELL_PATTERN.test(text));
+  if (firstCell === undefined || !isNumberRow) {
+    return label;
+  }
+  return cell === otherCells[otherCells.length - 1]
+    ? normalizeLabel(firstCell.text)
+    : '';
+}
+
+function isEstimate({ label, line }: Amount, amounts: Amount[]): boolean {
+  const followsEstimate =
+    label.endsWith('anteil') &&
+    amounts.some(
+      other =>
+        other.line.index < line.index && ESTIMATE_PATTERN.test(other.label),
+    );
+  return followsEstimate || ESTIMATE_PATTERN.test(label);
+}
+
+function isCarriedOver({ value, line }: Amount, carryOvers: Amount[]): boolean {
+  return carryOvers.some(
+    other => other.value === value && other.line.pageIndex > line.pageIndex,
   );
 }
 
@@ -135,6 +163,7 @@ function followCalculation(total: Amount, amounts: Amount[]): Amount {
       matchesAny(row.label, [
         ...DOWN_PAYMENT_LABELS,
         ...ARREARS_LABELS,
+        ESTIMATE_PATTERN,
         /skonto/,
       ])
     ) {

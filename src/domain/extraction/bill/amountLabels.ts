@@ -12,6 +12,7 @@ const REMAINDER_LABELS = [
 
 const PAYMENT_REQUEST_LABELS = [
   /\b(ueberweisen|zahlen|begleichen|bitten) sie,?( (bitte|uns|mir|daher|den|die|[a-z]*betrag|[a-z]*summe|in hoehe|von|insgesamt))*$/,
+  /\bbitte (zahlen|ueberweisen)$/,
 ];
 
 export const INVOICE_TOTAL_LABELS = [
@@ -23,7 +24,10 @@ export const INVOICE_TOTAL_LABELS = [
 export const TOTAL_RULES: LabelRule[] = [
   PAYABLE_LABELS,
   INVOICE_TOTAL_LABELS,
-  [/\b(ihr |eigen|patienten|privat|beihilfe)anteil$/, ...REMAINDER_LABELS],
+  [
+    /\b(ihr |eigen|patienten|privat)anteil$|\banteil (patient|bewohner)(in)?$/,
+    ...REMAINDER_LABELS,
+  ],
   [/\b(gesamt|brutto)[ -]?(betrag|summe|preis|honorar|entgelt|gebuehr)$/],
   PAYMENT_REQUEST_LABELS,
   [
@@ -47,18 +51,21 @@ export const VAGUE_TOTAL_SUFFIX_PATTERN =
   /^[^.]{0,40}(zu (berechnen|liquidieren|ueberweisen|zahlen)|in rechnung|erhalten)/;
 
 export const EXCLUDED_LABELS = [
-  /uebertrag|skonto|voraussichtlich|\bdavon\b|\bseite|\bnetto[ -]|gegeben|^bar(geld)?$/,
+  /uebertrag|skonto|\braten|\bdavon\b(?!.*zu zahlen)|\bseite|\bnetto[ -]|gegeben|^bar(geld)?$/,
   /^(enth\S* )?([\d,]+ ?% )?(mwst|ust|umsatzsteuer|mehrwertsteuer|rabatt|zuzahlung)\b/,
 ];
+
+/** A forecast of the reimbursement. The own share that follows it is not payable. */
+export const ESTIMATE_PATTERN = /voraussichtlich|unverbindlich/;
 
 export const DOWN_PAYMENT_LABELS = [
   /\b(an|voraus|teil|akonto|abschlags)zahlung|\b(vorschuss|akonto|angezahlt|guthaben)/,
   /\b(bereits|bisher|schon|abzgl\.|abzueglich) (\S+ )?(bezahlt|gezahlt|geleistet|erhalten|beglichen|zahlung)/,
-  /\b(geleistete|erhaltene) zahlung|\bzahlung(seingang)? vom/,
+  /^(bar )?(bezahlt|gezahlt)|\b(geleistete|erhaltene|ihre) zahlung$|\b(geleistete|erhaltene) zahlungen|\bzahlung(seingang)? vom/,
 ];
 
 export const ARREARS_LABELS = [
-  /mahn(gebuehr|kosten)|verzugszins|saldo|rueckstand|vormonat|offener? (posten|betrag aus|rechnung\b)/,
+  /mahn(gebuehr|kosten)|verzugszins|saldo(?! zu unser)|rueckstand|vormonat|offener? (posten|betrag aus|rechnung\b)/,
 ];
 
 export const DEDUCTION_LABELS = [
@@ -71,4 +78,4 @@ export const SURCHARGE_LABELS = [
 
 /** Words between a label and its amount that do not change the meaning. */
 export const QUALIFIER_PATTERN =
-  /(,? (inkl|incl|einschl)\S*( \S+){1,4}| nach (minderung|abzug der minderung)| brutto| betraegt| belaeuft sich auf| \d+ ?%| ?\*)+$/;
+  /(,? (inkl|incl|einschl)\S*( \S+){1,4}| nach (minderung|abzug der minderung)| brutto| betraegt| belaeuft sich auf| \d+ ?%| ?\*+){1,3}$/;

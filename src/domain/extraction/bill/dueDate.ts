@@ -15,22 +15,24 @@ import {
 import { normalizeText } from '../words';
 
 const DUE_DATE_LABELS = [
-  /\b(faellig|zahlbar|zu zahlen|due date)( (ohne abzug|netto|am|bis|zum|spaetestens))*$/,
-  /\b(faelligkeit(sdatum|stermin|stag)?|zahl(ungs)?(ziel|termin|frist|tag))( (ist|endet|der|am|bis|zum))*$/,
+  /\b(faellig|zahlbar|zu zahlen|due date|valuta)( (ohne abzug|netto|am|bis|zum|spaetestens))*$/,
+  /\b(faelligkeit(sdatum|stermin|stag)?|zahl(ungs)?(ziel|termin|frist|tag|eingang))( (ist|endet|der|am|bis|zum))*$/,
+  /^frist$/,
 ];
 
 /** These need a sentence about payment, as they also introduce treatment periods. */
 const DEADLINE_LABELS = [
   /(?<!\d\.\d{1,4}\.? )\bbis( zum| einschliesslich)?$/,
   /\b(spaetestens|spaet)( am| zum)?$/,
+  /\b(zahlung|ueberweisung) (zum|vor dem)$/,
 ];
 
 const PAYMENT_PATTERN =
-  /\b(be|ein|rest)?zahl|ueberweis|begleich|ausgleich|auszugleichen|faellig|entricht|konto\b|betrag|\bnetto\b|ohne abzug|geldeingang/;
+  /\b(be|ein|rest)?zahl|ueberweis|begleich|ausgleich|auszugleichen|faellig|entricht|regulier|konto\b|betrag|\bnetto\b|ohne abzug|geldeingang/;
 const OTHER_DEADLINE_PATTERN =
   /einw(a|ae|e)nd|widerspruch|reklam|umtausch|rueckgabe|ratenzahlung|teilzahlung|gueltig|garantie|einreich|einzureichen/;
 /** The statutory default clause (§ 286 BGB) is not the payment term. */
-const DEFAULT_CLAUSE_PATTERN = /verzug/;
+const DEFAULT_CLAUSE_PATTERN = /^(?!.*(sonst|andernfalls|danach)).*verzug/;
 const DISCOUNT_AFTER_PATTERN =
   /^((?!netto|ohne abzug)[^,;\d])*[\d,]+ ?% skonto/;
 const DISCOUNT_BEFORE_PATTERN = /skonto((?!netto|ohne abzug|oder)[^,;.\d])*$/;
@@ -41,8 +43,8 @@ const SENTENCE_END_PATTERN =
 
 /** The word before a time unit, or the last word of a line, as the unit may wrap. */
 const TERM_COUNT_PATTERN =
-  /\b[\da-zäöüß]+(?=[ -](?:kalender|tag|woche|monat)|$)/gi;
-const TERM_UNIT_PATTERN = /^[^ -]+[ -](?:kalender)?(tag|woche|monat)/i;
+  /\b[\da-zäöüß]+(?=[ -](?:kalender|tag|tg|woche|monat)|$)/gi;
+const TERM_UNIT_PATTERN = /^[^ -]+[ -](?:kalender)?(tag|tg|woche|monat)/i;
 const TERM_LABELS = [
   /\b(innerhalb|innerh|binnen|in|spaetestens|frist)( (von|v|der|den|naechsten|kommenden))*$/,
   /\b(zahlungs[a-z]+|zahlbar|zahlung|faellig(keit)?|ziel|netto)( von| betraegt| nach)?$/,
@@ -135,6 +137,7 @@ function addTerm(
   }
   switch (unit.toLowerCase()) {
     case 'tag':
+    case 'tg':
       return addCalendarDays(billDate, count);
     case 'woche':
       return addCalendarDays(billDate, count * 7);

@@ -23,18 +23,23 @@ const DATE_OR_AMOUNT_PATTERN =
 /** In order of precedence. */
 const NUMBER_RULES: LabelRule[] = [
   [
-    /(rechnung|liquidation|honorarnote|faktura)s?[ -]*(nr|nummer|no)( lautet|\.? ?\/ ?[a-z.-]+|[.,]? (- )?(bitte|bei)[a-z ]+ angeben!?)?$/,
+    /(rechnung|liquidation|honorarnote|kostennote|faktura)s?[ -]*(nr|nummer|no)( lautet|\.? ?\/ ?[a-z.-]+|[.,]? (- )?(bitte|bei)[a-z ]+ angeben!?)?$/,
     /\b(re|rg|rech|rechn|r|liq)[. -]*(nr|nummer)$/,
     /\b(nr\.|nummer) der rechnung$/,
     /\binvoice (no|number)$/,
   ],
-  [/^([a-z-]+ |[a-z]+ ?\/ ?)?[a-z-]*(rechnung|liquidation|honorarnote)$/],
   [
-    /(beleg|quittung|bon|bescheid)s?[ -]*(nr|nummer)$/,
+    /^([a-z-]+ |[a-z]+ ?\/ ?)?[a-z-]*(rechnung|liquidation|(honorar|kosten)note|gebuehrenbescheid)$/,
+  ],
+  [
+    /(beleg|quittung|bon|bescheid|dokument)s?[ -]*(nr|nummer)$/,
     /^(kassen)?(beleg|quittung|bon)$/,
   ],
   [
     /(rechnung|liquidation|honorarnote|quittung)( (nach|gemaess) (goae|goz|gop|gebueh)| ?\/ ?[a-z]+| vom \S+)?,? (nr|nummer)$/,
+  ],
+  [
+    /^\S*(rechnung|liquidation) (fuer|ueber) (?!.*(bestell|auftrag|verordn|rezept)).* nr$/,
   ],
   [/\b(kassen|buchungs|rechnungs)zeichen$/],
 ];
@@ -71,8 +76,7 @@ function isBelowTitle({ index, text }: Line, lines: readonly Line[]): boolean {
     !isServiceRow &&
     lines.some(
       line =>
-        line.index <= index &&
-        index - line.index <= MAX_TITLE_DISTANCE_LINE_COUNT &&
+        Math.abs(index - line.index) <= MAX_TITLE_DISTANCE_LINE_COUNT &&
         TITLE_PATTERN.test(line.text),
     )
   );
