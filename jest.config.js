@@ -1,4 +1,5 @@
 const { appProject, nodeProject } = require('./test/appJestProject');
+const firebaseProjects = require('./test/firebase/jestProjects');
 
 // The users' time zone, which has daylight-saving changes and is ahead of UTC.
 process.env.TZ = 'Europe/Berlin';
@@ -24,5 +25,6 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       testPathIgnorePatterns,
     },
+    ...firebaseProjects,
   ],
 };

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { MIN_HEIGHTS, SPACING } from '../../constants/layout';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface LabeledAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props extends LabeledAction {
+  color?: ColorName;
+  /** Replaces `label` for a screen reader. */
+  accessibleLabel?: string;
+}
+
+/** An inline action whose touch target extends into the space around it. */
+export function TextLink({
+  label,
+  onPress,
+  color = 'primary',
+  accessibleLabel = label,
+}: Props) {
+  return (
+    <Touchable
+      aria-label={accessibleLabel}
+      onPress={onPress}
+      style={styles.link}
+    >
+      <AppText variant="smallLabel" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    justifyContent: 'center',
+    minHeight: MIN_HEIGHTS.touchTarget,
+    margin: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+});

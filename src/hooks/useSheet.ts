@@ -1,0 +1,46 @@
+import { useEffect, useRef, useState } from 'react';
+import { Animated, Easing, Keyboard } from 'react-native';
+
+const TRANSITION = {
+  duration: 180,
+  easing: Easing.out(Easing.cubic),
+  useNativeDriver: true,
+};
+/** iOS refuses to present a view while the modal is still being removed. */
+const MODAL_REMOVAL_MS = 80;
+
+export interface Sheet {
+  isPresented: boolean;
+  /** From 0 (hidden) to 1 (shown). */
+  visibility: Animated.Value;
+  /** `afterClose` runs once it is safe to open another sheet or a system dialog. */
+  closeSheet: (afterClose?: () => void) => void;
+}
+
+/** Controls a `BottomSheet` that opens on mount. `onClose` must unmount it. */
+export function useSheet(onClose: () => void): Sheet {
+  const [visibility] = useState(() => new Animated.Value(0));
+  const [isPresented, setIsPresented] = useState(true);
+  const isClosingRef = useRef(false);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    Animated.timing(visibility, { ...TRANSITION, toValue: 1 }).start();
+  }, [visibility]);
+
+  function closeSheet(afterClose?: () => void) {
+    if (isClosingRef.current) {
+      return;
+    }
+    isClosingRef.current = true;
+    Animated.timing(visibility, { ...TRANSITION, toValue: 0 }).start(() => {
+      setIsPresented(false);
+      setTimeout(() => {
+        onClose();
+        afterClose?.();
+      }, MODAL_REMOVAL_MS);
+    });
+  }
+
+  return { isPresented, visibility, closeSheet };
+}

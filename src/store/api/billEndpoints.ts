@@ -1,0 +1,48 @@
+import type { BillFilter } from '../../domain/billFilter';
+import {
+  findDuplicateBill,
+  getBillDetail,
+  getBillPage,
+  listAwaitingBills,
+  listBillIds,
+  listKnownProviders,
+  searchLinkableBills,
+  type BillPage,
+} from '../../services/billQueries';
+import { deleteBill, saveBill, setPaidDate } from '../../services/bills';
+import {
+  defineMutation,
+  definePagedQuery,
+  defineQuery,
+  serviceApi,
+} from './serviceApi';
+
+export const billEndpoints = serviceApi.injectEndpoints({
+  endpoints: build => ({
+    getBillPage: build.infiniteQuery<BillPage, BillFilter, number>(
+      definePagedQuery(getBillPage),
+    ),
+    listBillIds: build.query(defineQuery(listBillIds)),
+    getBillDetail: build.query(defineQuery(getBillDetail)),
+    listKnownProviders: build.query(defineQuery(listKnownProviders)),
+    findDuplicateBill: build.query(defineQuery(findDuplicateBill)),
+    listAwaitingBills: build.query(defineQuery(listAwaitingBills)),
+    searchLinkableBills: build.query(defineQuery(searchLinkableBills)),
+    saveBill: build.mutation(defineMutation(saveBill)),
+    deleteBill: build.mutation(defineMutation(deleteBill)),
+    setPaidDate: build.mutation(defineMutation(setPaidDate)),
+  }),
+});
+
+export const {
+  useGetBillPageInfiniteQuery,
+  useListBillIdsQuery,
+  useGetBillDetailQuery,
+  useListKnownProvidersQuery,
+  useFindDuplicateBillQuery,
+  useListAwaitingBillsQuery,
+  useSearchLinkableBillsQuery,
+  useSaveBillMutation,
+  useDeleteBillMutation,
+  useSetPaidDateMutation,
+} = billEndpoints;
