@@ -1,7 +1,8 @@
-import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { type ChildProcess, spawn } from 'node:child_process';
+import { closeSync, existsSync, openSync, rmSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { build } from 'esbuild';
 import {
   DEV_PROJECT,
@@ -15,6 +16,7 @@ export interface RunningEmulators {
   stop(): Promise<void>;
 }
 
+const POLL_INTERVAL_MILLISECONDS = 200;
 const READY_MESSAGE = 'Running script';
 const FUNCTIONS_LOADED_MESSAGE = 'Loaded functions definitions';
 
@@ -78,70 +80,81 @@ async function createOfflineEnvironment(
   };
 }
 
-/** Resolves the CLI's output up to `READY_MESSAGE`. */
-function waitUntilReady(
-  cliProcess: ChildProcessWithoutNullStreams,
-): Promise<string> {
-  return new Promise((resolve, reject) => {
-    let output = '';
-    function appendOutput(chunk: Buffer): void {
-      output += chunk.toString();
-      if (output.includes(READY_MESSAGE)) {
-        cliProcess.stdout.off('data', appendOutput).resume();
-        cliProcess.stderr.off('data', appendOutput).resume();
-        resolve(output);
-      }
-    }
-    cliProcess.stdout.on('data', appendOutput);
-    cliProcess.stderr.on('data', appendOutput);
-    cliProcess.once('error', reject);
-    cliProcess.once('close', () => {
-      reject(new Error(`The Firebase emulators did not start:\n${output}`));
-    });
-  });
-}
-
 /**
- * Starts empty Auth, Firestore and Functions emulators from the repository
- * root. Their logs are in build/emulators/<projectId>.
+ * The emulators run until `cat` reaches the end of its input, so they also stop
+ * when this process is killed. That shutdown needs `detached`, which shields it
+ * from Ctrl-C, and a file as output, because the CLI crashes on a closed pipe.
  */
-export async function startEmulators(
-  project = DEV_PROJECT,
-): Promise<RunningEmulators> {
-  const projectDirectory = path.resolve('build/emulators', project.projectId);
-  await buildProject(projectDirectory, project);
-  const environment = await createOfflineEnvironment(
-    path.join(projectDirectory, 'config'),
-  );
-
-  // The emulators run until `cat` reaches the end of its input, so they also
-  // stop when this process is killed. `detached` keeps Ctrl-C from
-  // interrupting that shutdown.
+function spawnCli(
+  projectId: string,
+  logPath: string,
+  environment: NodeJS.ProcessEnv,
+): ChildProcess {
+  // An instance that is still running must not write into the new log.
+  rmSync(logPath, { force: true });
+  const logDescriptor = openSync(logPath, 'w');
   const cliProcess = spawn(
     'firebase',
     [
       'emulators:exec',
       '--only=auth,firestore,functions',
-      `--project=${project.projectId}`,
+      `--project=${projectId}`,
       'cat',
     ],
     {
-      cwd: projectDirectory,
+      cwd: path.dirname(logPath),
       // The default of 10 seconds is too short on a busy machine.
       env: { ...environment, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+      stdio: ['pipe', logDescriptor, logDescriptor],
       detached: true,
     },
   );
+  closeSync(logDescriptor);
+  return cliProcess;
+}
+
+async function waitUntilReady(
+  cliProcess: ChildProcess,
+  logPath: string,
+): Promise<void> {
+  let output = '';
+  let hasExited = false;
+  while (!hasExited && !output.includes(READY_MESSAGE)) {
+    await setTimeout(POLL_INTERVAL_MILLISECONDS);
+    hasExited = cliProcess.exitCode !== null || cliProcess.signalCode !== null;
+    output = await readFile(logPath, 'utf8');
+  }
+  if (hasExited || !output.includes(FUNCTIONS_LOADED_MESSAGE)) {
+    throw new Error(`The Firebase emulators did not start:\n${output}`);
+  }
+}
+
+/**
+ * Starts empty Auth, Firestore and Functions emulators. Requires
+ * `hasFirebaseCli()` and the repository root as working directory.
+ */
+export async function startEmulators(
+  project = DEV_PROJECT,
+): Promise<RunningEmulators> {
+  const projectDirectory = path.resolve('build/emulators', project.projectId);
+  const logPath = path.join(projectDirectory, 'emulators.log');
+  await buildProject(projectDirectory, project);
+  const environment = await createOfflineEnvironment(
+    path.join(projectDirectory, 'config'),
+  );
+
+  const cliProcess = spawnCli(project.projectId, logPath, environment);
   const exitPromise = new Promise(resolve => cliProcess.once('exit', resolve));
   async function stopEmulators(): Promise<void> {
-    cliProcess.stdin.end();
+    cliProcess.stdin?.end();
     await exitPromise;
   }
 
-  const output = await waitUntilReady(cliProcess);
-  if (!output.includes(FUNCTIONS_LOADED_MESSAGE)) {
+  try {
+    await waitUntilReady(cliProcess, logPath);
+  } catch (error) {
     await stopEmulators();
-    throw new Error(`The dev functions did not load:\n${output}`);
+    throw error;
   }
   return { stop: stopEmulators };
 }

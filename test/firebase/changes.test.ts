@@ -2,8 +2,8 @@ import type { ChangeCursor } from '../../src/types/sync';
 import { addDevice, createOwner, type Device } from './devices';
 import { setTimestamps } from './serverData';
 
-const SERVER_TIME = new Date('2026-03-01T10:00:00.123Z');
-const SERVER_TIME_MICROSECONDS = SERVER_TIME.getTime() * 1000;
+const SERVER_TIME = '2026-03-01T10:00:00.123456Z';
+const SERVER_TIME_MICROSECONDS = 1_772_359_200_123_456;
 
 let owner: Device;
 

@@ -86,7 +86,11 @@ describe('joinHousehold', () => {
 
   it('rejects an expired token', async () => {
     const joinToken = await inviteDevice(owner);
-    await setTimestamps(owner.householdId, 'expiresAt', new Date());
+    await setTimestamps(
+      owner.householdId,
+      'expiresAt',
+      new Date().toISOString(),
+    );
 
     await expect(joinWithNewDevice(joinToken)).rejects.toMatchObject({
       code: 'join_code_expired',

@@ -45,7 +45,7 @@ export async function listHouseholdDocuments(
 export async function setTimestamps(
   householdId: string,
   fieldName: string,
-  time: Date,
+  isoTime: string,
 ): Promise<void> {
   const documents = await listHouseholdDocuments(householdId);
   for (const { name } of documents.filter(
@@ -55,7 +55,7 @@ export async function setTimestamps(
       'PATCH',
       `${name}?updateMask.fieldPaths=${fieldName}`,
       {
-        fields: { [fieldName]: { timestampValue: time.toISOString() } },
+        fields: { [fieldName]: { timestampValue: isoTime } },
       },
     );
   }
