@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 import type { SyncRole } from '../domain/access';
 import type { Claim } from '../domain/claim';
 import type { Bill } from '../domain/records/bill';
@@ -7,6 +7,7 @@ import type { Entity } from '../domain/records/entities';
 import type { Notice, NoticeItem } from '../domain/records/notice';
 import type { Profile } from '../domain/records/profile';
 import type { YearPlan } from '../domain/records/yearPlan';
+import type { SyncLogEntry } from '../domain/sync/syncLog';
 
 /** 1 or 0: SQLite has no boolean type. */
 type SqlBoolean = number;
@@ -43,6 +44,18 @@ export interface OutboxRow {
   entityId: string;
 }
 
+/** The table has one row while sync is on, and none otherwise. */
+export interface SyncStateRow {
+  householdId: string;
+  /** New for each set-up and each join. */
+  memberId: string;
+  householdKeyHex: string;
+  /** The server time of the newest pulled change. `null` before the first. */
+  cursorMicroseconds: number | null;
+  syncDirectoryUri: string | null;
+  syncDirectoryName: string | null;
+}
+
 export interface Tables {
   profiles: WithJson<Profile, 'earlierRates'>;
   bills: BillRow;
@@ -53,6 +66,10 @@ export interface Tables {
   claims: Claim;
   deviceState: DeviceStateRow;
   outbox: OutboxRow;
+  syncState: SyncStateRow;
+  /** The document files that both this device and the cloud directory have. */
+  syncedFiles: { storedName: string };
+  syncLog: SyncLogEntry & { id: Generated<number> };
 }
 
 /** The database or a transaction on it. */

@@ -131,6 +131,24 @@ const STATEMENTS = [
     entityId text not null,
     unique (entity, entityId)
   ) strict`,
+
+  `create table syncState (
+    householdId text not null,
+    memberId text primary key,
+    householdKeyHex text not null,
+    cursorMicroseconds integer,
+    syncDirectoryUri text,
+    syncDirectoryName text
+  ) strict`,
+
+  'create table syncedFiles (storedName text primary key) strict',
+
+  `create table syncLog (
+    id integer primary key,
+    occurredAt integer not null,
+    errorCode text not null,
+    changeId text unique
+  ) strict`,
 ];
 
 export const initialSchemaMigration: Migration = {
