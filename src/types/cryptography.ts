@@ -7,7 +7,7 @@ interface AesGcmParameters {
   additionalData: Uint8Array;
 }
 
-type DerivationParameters =
+export type DerivationParameters =
   | { name: 'PBKDF2'; hash: 'SHA-512'; salt: Uint8Array; iterations: number }
   | { name: 'HKDF'; hash: 'SHA-256'; salt: Uint8Array; info: Uint8Array };
 
