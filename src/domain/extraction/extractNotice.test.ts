@@ -56,6 +56,10 @@ describe('extractNotice', () => {
       [{ year: 2025, amountCents: 2000 }],
     ],
     ['abzgl. Selbstbeteiligung | 20,00', [{ year: null, amountCents: 2000 }]],
+    [
+      'Selbstbehalt (300,00 € jährlich) | 20,00',
+      [{ year: null, amountCents: 2000 }],
+    ],
     ['Ihr jährlicher Selbstbehalt beträgt 300,00 €.', []],
   ])('reads the withholdings of %j', (line, expectedWithholdings) => {
     expect(readNotice(`${TABLE}\n${line}`).withholdings).toEqual(
@@ -69,6 +73,10 @@ describe('notice items', () => {
     [
       'a block',
       'Rechnungsbetrag | 100,00\nbeihilfefähig | 100,00\nBeihilfe | 70,00',
+    ],
+    [
+      'a row with the result first',
+      'Erstattung | Rechnungsbetrag | Art\n70,00 | 100,00 | Arzt',
     ],
     ['a sentence', 'Für die Rechnung über 100,00 € erhalten Sie 70,00 €.'],
     [
@@ -101,6 +109,28 @@ describe('notice items', () => {
     ];
 
     expect(readNotice(TABLE, bills).items).toMatchObject([{ billId: 'bill' }]);
+  });
+
+  it('take the date from the heading of a one-line block', () => {
+    const bills = [
+      buildCandidateBill({ billId: 'other', billDate: '2026-01-05' }),
+      buildCandidateBill(),
+    ];
+
+    const { items } = readNotice(
+      'Arzt, 02.03.2026\n100,00 € × 70 % = 70,00 €',
+      bills,
+    );
+
+    expect(items).toMatchObject([{ billId: 'bill' }]);
+  });
+
+  it('exclude the totals in the cover letter', () => {
+    const { items } = readNotice(
+      `Antrag vom 09.03.2026\nAufwendungen von 100,00 €, Beihilfe von 70,00 €\n${TABLE}`,
+    );
+
+    expect(items).toHaveLength(1);
   });
 
   it('stay unlinked if two bills match equally', () => {

@@ -63,6 +63,14 @@ describe('findBillAmount', () => {
       'Gesamt | 75,00\nBei Ratenzahlung beträgt der Gesamtbetrag 81,00 €',
     ],
     ['net, tax and gross columns', 'Summe | 63,03 | 11,97 | 75,00'],
+    [
+      'an unknown payment label',
+      'Gesamthonorar | 75,00\nVorab | 25,00\nRestforderung | 50,00',
+    ],
+    [
+      'a direct payment by the insurer',
+      'Gesamtbetrag | 150,00\nKostenübernahme | -75,00\nSelbstzahleranteil | 75,00',
+    ],
     ['cash tendered', 'Total | 75,00\nGegeben | 100,00\nRückgeld | 25,00'],
   ])('finds the total with %s', (_, page) => {
     expect(readAmount(page)).toBe(7500);

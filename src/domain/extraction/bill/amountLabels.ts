@@ -25,14 +25,14 @@ export const TOTAL_RULES: LabelRule[] = [
   PAYABLE_LABELS,
   INVOICE_TOTAL_LABELS,
   [
-    /\b(ihr |eigen|patienten|privat)anteil$|\banteil (patient|bewohner)(in)?$/,
-    ...REMAINDER_LABELS,
+    /\b(ihr |eigen|patienten|privat|selbstzahler)anteil$|\banteil (patient|bewohner)(in)?$/,
   ],
   [/\b(gesamt|brutto)[ -]?(betrag|summe|preis|honorar|entgelt|gebuehr)$/],
   PAYMENT_REQUEST_LABELS,
   [
     /(?<!zw\.?-|zwischen-)\b(summe|total|gesamt|insgesamt|gesamtkosten|brutto|zusammen)$/,
   ],
+  REMAINDER_LABELS,
 ];
 
 /** Totals from which a down payment has already been subtracted. */
@@ -45,7 +45,7 @@ export const BALANCE_LABELS = [
 /** Too vague to identify a total alone, but enough to confirm one. */
 export const VAGUE_TOTAL_LABELS = [
   /summe|betrag|gesamt|total|honorar|forderung|entgelt|verguetung|wert$/,
-  /\b(berechne|liquidiere)|\b(ueber|in hoehe von|(ueberweisung|zahlung) von|erhalten)$/,
+  /\b(berechne|liquidiere|ergibt|ergeben)|\b(ueber|in hoehe von|(ueberweisung|zahlung) von|erhalten)$/,
 ];
 export const VAGUE_TOTAL_SUFFIX_PATTERN =
   /^[^.]{0,40}(zu (berechnen|liquidieren|ueberweisen|zahlen)|in rechnung|erhalten)/;
@@ -59,7 +59,7 @@ export const EXCLUDED_LABELS = [
 export const ESTIMATE_PATTERN = /voraussichtlich|unverbindlich/;
 
 export const DOWN_PAYMENT_LABELS = [
-  /\b(an|voraus|teil|akonto|abschlags)zahlung|\b(vorschuss|akonto|angezahlt|guthaben)/,
+  /\b(an|voraus|teil|akonto|abschlags)zahlung|\b(abschlag vom|vorkasse|vorschuss|akonto|angezahlt|guthaben)/,
   /\b(bereits|bisher|schon|abzgl\.|abzueglich) (\S+ )?(bezahlt|gezahlt|geleistet|erhalten|beglichen|zahlung)/,
   /^(bar )?(bezahlt|gezahlt)|\b(geleistete|erhaltene|ihre) zahlung$|\b(geleistete|erhaltene) zahlungen|\bzahlung(seingang)? vom/,
 ];
@@ -69,7 +69,7 @@ export const ARREARS_LABELS = [
 ];
 
 export const DEDUCTION_LABELS = [
-  /abzgl|abzueglich|\.\/\.|minderung|rabatt|nachlass|abschlag|zuschuss|kasse/,
+  /abzgl|abzueglich|\.\/\.|minderung|rabatt|nachlass|abschlag|ermaessigung|gutschein|zuschuss|kasse|uebernahme|versicherung/,
 ];
 
 export const SURCHARGE_LABELS = [

@@ -38,6 +38,7 @@ describe('findDueDate', () => {
     'Einwände gegen den Betrag bitte innerhalb von 14 Tagen.',
     'Ohne Zahlung geraten Sie 30 Tage nach Zugang in Verzug.',
     'Zahlbar bis 16.02.2026',
+    'Die erste Rate zahlen Sie bis 16.03.2026.',
   ])('returns null for %j', page => {
     expect(readDueDate(page)).toBeNull();
   });

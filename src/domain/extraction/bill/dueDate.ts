@@ -17,7 +17,7 @@ import { normalizeText } from '../words';
 const DUE_DATE_LABELS = [
   /\b(faellig|zahlbar|zu zahlen|due date|valuta)( (ohne abzug|netto|am|bis|zum|spaetestens))*$/,
   /\b(faelligkeit(sdatum|stermin|stag)?|zahl(ungs)?(ziel|termin|frist|tag|eingang))( (ist|endet|der|am|bis|zum))*$/,
-  /^frist$/,
+  /^(frist|bis wann\??)$/,
 ];
 
 /** These need a sentence about payment, as they also introduce treatment periods. */
@@ -30,7 +30,7 @@ const DEADLINE_LABELS = [
 const PAYMENT_PATTERN =
   /\b(be|ein|rest)?zahl|ueberweis|begleich|ausgleich|auszugleichen|faellig|entricht|regulier|konto\b|betrag|\bnetto\b|ohne abzug|geldeingang/;
 const OTHER_DEADLINE_PATTERN =
-  /einw(a|ae|e)nd|widerspruch|reklam|umtausch|rueckgabe|ratenzahlung|teilzahlung|gueltig|garantie|einreich|einzureichen/;
+  /einw(a|ae|e)nd|widerspruch|reklam|umtausch|rueckgabe|\brate|teilzahlung|gueltig|garantie|einreich|einzureichen/;
 /** The statutory default clause (§ 286 BGB) is not the payment term. */
 const DEFAULT_CLAUSE_PATTERN = /^(?!.*(sonst|andernfalls|danach)).*verzug/;
 const DISCOUNT_AFTER_PATTERN =

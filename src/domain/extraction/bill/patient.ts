@@ -26,7 +26,7 @@ const NAME_PATTERN = new RegExp(
 const PATIENT_RULES: LabelRule[] = [
   [
     /\b(pat|patient(en|in|\/-?in|enname)?|behandelte(r| person)?|behandelt wurde)( herrn?| frau)?$/,
-    /\b(bewohner|klient|leistungsempfaenger|fahrgast|pflegebeduerftiger?)(\/?in)?( herrn?| frau)?$/,
+    /\b(bewohner|klient|leistungsempfaenger|(fahr)?gast|pflegebeduerftiger?)(\/?in)?( herrn?| frau)?$/,
     /\b(tochter|sohn(es)?|kind(es)?|ehe(frau|mann(es)?)|(befoerderte|untersuchte|versorgte|betreute) person)$/,
   ],
   [

@@ -12,6 +12,7 @@ type AmountRole = 'claimed' | 'reimbursed' | 'deductible' | 'other';
 export interface NoticeAmount extends Match<number> {
   /** `undefined` if neither a label nor a column title names the role. */
   role: AmountRole | undefined;
+  isTableRow: boolean;
 }
 
 /** Labels and column titles. The first matching pattern applies. */
@@ -22,16 +23,13 @@ const ROLE_PATTERNS: [RegExp, AmountRole][] = [
     /faehig|anerkannt|beruecksichtig|nicht |kuerzung|abzug|eigen(anteil|behalt)|satz$|% (von|aus)$/,
     'other',
   ],
-  [
-    /(versicherungs|kassen|fremd|vor|pkv-)leistung|leistung (der )?(pkv|dritter)/,
-    'other',
-  ],
+  [/(kassen|fremd|vor|pkv-)leistung|leistung (der )?(pkv|dritter)/, 'other'],
   [
     /rechnung|rechn\.|aufwendung|aufwand|eingereicht|beantragt|geltend|belegbetrag|^(gesamt)?(betrag|kosten)$/,
     'claimed',
   ],
   [
-    /beihilfe|erstatt|\b(tarif)?leistung(sbetrag)?\b|zahlung|zahlbetrag|wir zahlen|bewilligt/,
+    /beihilfe|erstatt|\b(tarif|versicherungs)?leistung(sbetrag)?\b|zahlung|zahlbetrag|wir zahlen|bewilligt/,
     'reimbursed',
   ],
 ];
@@ -59,7 +57,7 @@ export function classifyAmounts(lines: readonly Line[]): NoticeAmount[] {
       const role = isTableRow
         ? getColumnRole(amount.cell, titleCells)
         : getRole(amount.label);
-      classifiedAmounts.push({ ...amount, role });
+      classifiedAmounts.push({ ...amount, role, isTableRow });
     }
   }
   return classifiedAmounts;

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../calendarDate';
+import { sumCents } from '../../money';
 import { findDates } from '../dates';
 import type { Line } from '../layout';
 import { getDistinctValues } from '../matches';
@@ -41,36 +42,38 @@ export function findEntries(
   );
   const namesByLine = lines.map(line => findNames(line.text, profileNames));
 
-  return pairAmounts(itemAmounts).map(({ claimed, reimbursed }) => {
-    const firstLineIndex = claimed.line.index;
-    const lastLineIndex = reimbursed.line.index;
-    const deductible = amounts.find(
-      ({ role, line }) =>
-        role === 'deductible' &&
-        line.index >= firstLineIndex &&
-        line.index <= lastLineIndex,
-    );
-    const deductibleCents = deductible?.value ?? 0;
-    // A deductible that precedes the result has already been subtracted from it.
-    const isNet =
-      deductible !== undefined &&
-      amounts.indexOf(deductible) < amounts.indexOf(reimbursed);
-    return {
-      firstLineIndex,
-      lastLineIndex,
-      claimedCents: claimed.value,
-      reimbursedCents: reimbursed.value + (isNet ? deductibleCents : 0),
-      deductibleCents,
-      dates: findEntryDates(lines, firstLineIndex, lastLineIndex),
-      // The person is named in the entry or in the nearest heading above it.
-      profileNames:
-        namesByLine
-          .slice(0, lastLineIndex + 1)
-          .filter(names => names.length > 0)
-          .pop() ?? [],
-      reason: findReason(lines, reimbursed),
-    };
-  });
+  return excludeCoverLetter(pairAmounts(itemAmounts)).map(
+    ({ claimed, reimbursed }) => {
+      const firstLineIndex = claimed.line.index;
+      const lastLineIndex = reimbursed.line.index;
+      const deductible = amounts.find(
+        ({ role, line }) =>
+          role === 'deductible' &&
+          line.index >= firstLineIndex &&
+          line.index <= lastLineIndex,
+      );
+      const deductibleCents = deductible?.value ?? 0;
+      // A deductible that precedes the result has already been subtracted from it.
+      const isNet =
+        deductible !== undefined &&
+        amounts.indexOf(deductible) < amounts.indexOf(reimbursed);
+      return {
+        firstLineIndex,
+        lastLineIndex,
+        claimedCents: claimed.value,
+        reimbursedCents: reimbursed.value + (isNet ? deductibleCents : 0),
+        deductibleCents,
+        dates: findEntryDates(lines, claimed, lastLineIndex),
+        // The person is named in the entry or in the nearest heading above it.
+        profileNames:
+          namesByLine
+            .slice(0, lastLineIndex + 1)
+            .filter(names => names.length > 0)
+            .pop() ?? [],
+        reason: findReason(lines, reimbursed),
+      };
+    },
+  );
 }
 
 function pairAmounts(amounts: NoticeAmount[]): EntryAmounts[] {
@@ -84,7 +87,9 @@ function pairAmounts(amounts: NoticeAmount[]): EntryAmounts[] {
     if (!canBeClaimed || claimed.line.index <= lastLineIndex) {
       return;
     }
-    const reimbursed = findReimbursedAmount(claimed, amounts.slice(index + 1));
+    const reimbursed =
+      findRowResult(claimed, amounts) ??
+      findFollowingResult(claimed, amounts.slice(index + 1));
     if (reimbursed !== undefined && reimbursed.value <= claimed.value) {
       pairs.push({ claimed, reimbursed });
       lastLineIndex = reimbursed.line.index;
@@ -93,7 +98,31 @@ function pairAmounts(amounts: NoticeAmount[]): EntryAmounts[] {
   return pairs;
 }
 
-function findReimbursedAmount(
+/** A sentence before the table can state the sum of its rows like an entry. */
+function excludeCoverLetter(pairs: EntryAmounts[]): EntryAmounts[] {
+  const [firstPair, ...laterPairs] = pairs;
+  const isSummary =
+    firstPair?.claimed.line.cells.length === 1 &&
+    laterPairs.every(({ claimed }) => claimed.line.cells.length > 1) &&
+    firstPair.claimed.value ===
+      sumCents(laterPairs, ({ claimed }) => claimed.value);
+  return isSummary ? laterPairs : pairs;
+}
+
+/** In a table, the column of the result can be on either side of the claimed amount. */
+function findRowResult(
+  claimed: NoticeAmount,
+  amounts: NoticeAmount[],
+): NoticeAmount | undefined {
+  return amounts
+    .filter(
+      ({ line, role, isTableRow }) =>
+        isTableRow && line === claimed.line && role === 'reimbursed',
+    )
+    .pop();
+}
+
+function findFollowingResult(
   claimed: NoticeAmount,
   laterAmounts: NoticeAmount[],
 ): NoticeAmount | undefined {
@@ -121,11 +150,12 @@ function findReimbursedAmount(
 
 function findEntryDates(
   lines: readonly Line[],
-  firstLineIndex: number,
+  claimed: NoticeAmount,
   lastLineIndex: number,
 ): CalendarDate[] {
+  const firstLineIndex = claimed.line.index;
   const dates = findDates(lines.slice(firstLineIndex, lastLineIndex + 1));
-  if (dates.length > 0 || firstLineIndex === lastLineIndex) {
+  if (dates.length > 0 || claimed.isTableRow) {
     return getDistinctValues(dates);
   }
   const headingLines = lines.slice(

@@ -1,5 +1,6 @@
 import { sumCents } from '../../money';
 import { getUniqueValue, type LabelRule, selectByLabel } from '../matches';
+import { normalizeText } from '../words';
 import type { NoticeAmount } from './amountRoles';
 import type { NoticeEntry } from './entries';
 
@@ -23,7 +24,8 @@ const PAYMENT_SUFFIX_PATTERN =
   /^(wird|werden|wurden?|haben wir)\b[^.]*(ueberwiesen|ausgezahlt)|^(ueberweisen wir|ueberwiesen|ausgezahlt)/;
 
 /** These can name the total before or after the deductible. */
-const TOTAL_PATTERN = /summe|gesamt|beihilfe|erstatt|leistung|erhalten/;
+const TOTAL_PATTERN =
+  /summe|gesamt|beihilfe|erstatt|leistung|erhalten|guthaben/;
 
 const DEDUCTIBLE_PATTERN =
   /kostendaempf|selbstbe(halt|teil)|eigenbehalt|eigenbeteiligung|\bkdp\b/;
@@ -36,10 +38,10 @@ export function findWithholdings(
   entries: NoticeEntry[],
 ): ExtractedWithholding[] {
   const printedWithholdings = excludeEntries(amounts, entries).filter(
-    ({ value, label, line }) =>
+    ({ value, label, line, cell }) =>
       value > 0 &&
       DEDUCTIBLE_PATTERN.test(/^\d{4}$/.test(label) ? line.text : label) &&
-      !DEDUCTIBLE_STATUS_PATTERN.test(line.text),
+      !DEDUCTIBLE_STATUS_PATTERN.test(`${label} ${normalizeText(cell.text)}`),
   );
   // The cover letter often repeats in a sentence what the calculation lists.
   const listedWithholdings = printedWithholdings.filter(
