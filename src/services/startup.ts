@@ -9,6 +9,8 @@ import {
   createDirectoryFileStore,
   getDocumentDirectory,
 } from './directoryFileStore';
+import { clearCache } from './documents/cache';
+import { sweepDocumentFiles } from './documents/sweepDocumentFiles';
 import { createId, createKeyHex } from './random';
 
 const DATABASE_KEY_NAME = 'database-key';
@@ -18,21 +20,27 @@ export async function openServiceContext(
   platform: AppPlatform,
 ): Promise<ServiceContext> {
   const { cryptography, databaseDriver, fileSystem } = platform;
+  // Awaited, because the app writes new cache files as soon as this resolves.
+  await clearCache(fileSystem);
   const connection = (await databaseDriver.hasDatabase())
     ? await openExistingDatabase(platform)
     : await openNewDatabase(platform);
   const database = await createDatabase(connection);
   const documentDirectory = getDocumentDirectory(fileSystem);
   await fileSystem.createDirectory(documentDirectory);
+  const documentStore = createDirectoryFileStore(fileSystem, documentDirectory);
 
-  return {
+  const context: ServiceContext = {
     platform,
     database,
     deviceId: await initializeDeviceState(database, createId(cryptography)),
-    documentStore: createDirectoryFileStore(fileSystem, documentDirectory),
+    documentStore,
     draftDocuments: new Map(),
     commits: createEmitter(),
   };
+  // Not awaited: its duration grows with the document count. The next start retries a failure.
+  sweepDocumentFiles(context, documentStore).catch(() => undefined);
+  return context;
 }
 
 /** Renames the closed database and its documents, so the next start is empty. */
