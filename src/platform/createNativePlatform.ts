@@ -12,19 +12,20 @@ import { fileSystem } from './fileSystem';
 import { nativeSyncConnector } from './firebase/nativeSyncConnector';
 import { keystore } from './keystore';
 import { lifecycle } from './lifecycle';
-import { createLinks } from './links';
+import { links } from './links';
+import { loadFont } from './loadFont';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { scanner } from './scanner';
 import { shareSheet } from './shareSheet';
 
-/** Call once, while the bundle loads: it registers native event handlers. */
+/** Call once, while the bundle loads: it registers the notification handlers. */
 export function createNativePlatform(): AppPlatform {
   return {
     clock: { getTime: () => Date.now() },
     device,
     lifecycle,
-    links: createLinks(),
+    links,
     cryptography,
     databaseDriver,
     keystore,
@@ -38,6 +39,7 @@ export function createNativePlatform(): AppPlatform {
     billing,
     cloudDirectory,
     connectSyncBackend: nativeSyncConnector,
+    loadFont,
     DatePicker,
     PdfView,
   };
