@@ -1,20 +1,15 @@
+import { AppError } from '../../src/domain/errors';
 import type { Billing } from '../../src/types/billing';
-import type { Controls } from './controls';
+import { simulateConnection, type Controls } from './controls';
 
 /** A store that succeeds, fails, cancels, stays pending or stalls on demand. */
-export function createFakeBilling({
-  getState,
-  updateState,
-  subscribe,
-}: Controls): Billing {
-  async function connectToStore(): Promise<void> {
-    const { connectivity } = getState();
-    if (connectivity === 'stalled') {
-      await new Promise(() => undefined);
-    }
-    if (connectivity === 'offline') {
-      throw new Error('connectivity is "offline"');
-    }
+export function createFakeBilling(controls: Controls): Billing {
+  const { getState, updateState, subscribe } = controls;
+
+  function connectToStore(): Promise<void> {
+    return simulateConnection(controls).catch((error: unknown) => {
+      throw new AppError('store_unreachable', String(error));
+    });
   }
 
   async function hasPurchase(): Promise<boolean> {
@@ -31,7 +26,7 @@ export function createFakeBilling({
       await connectToStore();
       const { purchaseResult, purchaseId } = getState();
       if (purchaseResult === 'failed') {
-        throw new Error('purchaseResult is "failed"');
+        throw new AppError('purchase_failed', 'purchaseResult is "failed"');
       }
       if (purchaseResult === 'purchased') {
         updateState({ purchaseId: purchaseId ?? createPurchaseId() });

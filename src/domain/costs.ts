@@ -19,6 +19,14 @@ export interface Costs {
   heldBackCents: number;
 }
 
+/** `paidCents` plus out-of-pocket minus `excessCents` is the bills' amount. */
+interface PayerPayments {
+  /** After deductibles. Negative if they were withheld from another year's bills. */
+  paidCents: Record<Payer, number>;
+  /** Reimbursed above a bill's amount, as when both payers round up. */
+  excessCents: number;
+}
+
 export interface AttributedWithholding extends Withholding {
   payer: Payer;
   noticeDate: CalendarDate;
@@ -77,6 +85,23 @@ export function calculateTotalCosts(
     pendingCents: sumCents(billCosts, costs => costs.pendingCents),
     heldBackCents: sumCents(billCosts, costs => costs.heldBackCents),
   };
+}
+
+export function calculatePayerPayments(costs: Costs): PayerPayments {
+  const paidCents = mapPayers(
+    payer => costs.reimbursedCents[payer] - costs.withheldCents[payer],
+  );
+  const totalCents =
+    paidCents.benefits + paidCents.insurer + costs.outOfPocketCents;
+  return { paidCents, excessCents: totalCents - costs.amountCents };
+}
+
+/** From 0 to 100. Rounds down, so that 100 means complete. `totalCents` must be positive. */
+export function calculateProgressPercent(
+  partCents: number,
+  totalCents: number,
+): number {
+  return Math.min(100, Math.max(0, Math.floor((partCents * 100) / totalCents)));
 }
 
 /** A withholding belongs to its notice's profile, else to the policyholder. */

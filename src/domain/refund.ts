@@ -1,7 +1,7 @@
 import type { BillWithClaims } from './claim';
 import { sumCents } from './money';
 import type { Profile } from './records/profile';
-import type { YearPlanInput } from './records/yearPlan';
+import type { RefundDecision, YearPlanInput } from './records/yearPlan';
 
 export type RefundRecommendation = 'wait' | 'submit_now';
 
@@ -43,6 +43,14 @@ export function listCoveredProfiles(
 /** Whether a submission to the insurer can still cost the refund. */
 export function isPlanOpen(plan: YearPlanInput): boolean {
   return plan.expectedRefundCents > 0 && plan.refundDecision !== 'submitted';
+}
+
+/** Only the change to `submitted` releases bills, so one held back later stays held. */
+export function isReleasingHeldBills(
+  storedDecision: RefundDecision | undefined,
+  newDecision: RefundDecision,
+): boolean {
+  return newDecision === 'submitted' && storedDecision !== 'submitted';
 }
 
 export function calculateRefundStatus(

@@ -16,6 +16,7 @@ import {
 import {
   createEmptyYearPlan,
   isPlanOpen,
+  isReleasingHeldBills,
   listCoveredProfiles,
 } from '../domain/refund';
 import { parseInput } from '../domain/validation';
@@ -27,6 +28,14 @@ export interface PlanCoverage {
   plan: YearPlanInput;
   /** The people whose bills count under `plan`. */
   profiles: Profile[];
+}
+
+export interface YearPlanDetail {
+  plan: YearPlanInput;
+  isStored: boolean;
+  /** `null` for the household's plan. */
+  profile: Profile | null;
+  heldBillCount: number;
 }
 
 export interface RefundAtRisk {
@@ -61,6 +70,43 @@ export function getHeldBillFilter(coverage: PlanCoverage): BillFilter {
   return { ...getCoverageFilter(coverage), insurerStatus: 'held_back' };
 }
 
+export function countInsurerSubmissions(
+  database: Database,
+  coverage: PlanCoverage,
+): Promise<number> {
+  return countBills(database, {
+    ...getCoverageFilter(coverage),
+    total: { name: 'submittedCents', payer: 'insurer' },
+  });
+}
+
+/** The stored plan, else an empty one. */
+export async function getYearPlanDetail(
+  { database }: ServiceContext,
+  { year, profileId }: Pick<YearPlanInput, 'year' | 'profileId'>,
+): Promise<YearPlanDetail> {
+  const plans = await selectYearPlans(database, year);
+  const storedPlan = plans.find(plan => plan.profileId === profileId);
+  const plan = storedPlan ?? createEmptyYearPlan(year, profileId);
+  const profiles = listCoveredProfiles(
+    plan,
+    plans,
+    await selectProfiles(database),
+  );
+  return {
+    plan,
+    isStored: storedPlan !== undefined,
+    profile:
+      profileId === null
+        ? null
+        : await selectRecord(database, 'profiles', profileId),
+    heldBillCount: await countBills(
+      database,
+      getHeldBillFilter({ plan, profiles }),
+    ),
+  };
+}
+
 /** The open plans under which `bills` would be the first insurer submission. */
 export async function listRefundsAtRisk(
   database: Database,
@@ -78,7 +124,7 @@ export async function listRefundsAtRisk(
       if (
         affectedProfile &&
         isPlanOpen(plan) &&
-        !(await hasInsurerSubmission(database, coverage))
+        (await countInsurerSubmissions(database, coverage)) === 0
       ) {
         const profileName = plan.profileId ? affectedProfile.name : null;
         refunds.push({
@@ -105,8 +151,7 @@ export async function saveYearPlan(
     const storedPlan = storedPlans.find(plan => plan.id === id);
     const plan = { ...(storedPlan ?? createMetadata(context)), ...input, id };
     if (
-      plan.refundDecision !== 'submitted' ||
-      storedPlan?.refundDecision === 'submitted'
+      !isReleasingHeldBills(storedPlan?.refundDecision, plan.refundDecision)
     ) {
       return { yearPlans: [plan] };
     }
@@ -145,15 +190,4 @@ export function deleteYearPlan(
 
 function getCoverageFilter({ plan, profiles }: PlanCoverage): BillFilter {
   return { profileIds: getIds(profiles), treatmentYear: plan.year };
-}
-
-async function hasInsurerSubmission(
-  database: Database,
-  coverage: PlanCoverage,
-): Promise<boolean> {
-  const billCount = await countBills(database, {
-    ...getCoverageFilter(coverage),
-    total: { name: 'submittedCents', payer: 'insurer' },
-  });
-  return billCount > 0;
 }

@@ -2,9 +2,10 @@ import { selectBills } from '../db/bills';
 import { selectWithholdingNotices } from '../db/notices';
 import { selectProfiles } from '../db/profiles';
 import type { Database } from '../db/schema';
+import { selectYearsWithData } from '../db/years';
 import { canUseFeature } from '../domain/access';
 import type { BillFilter } from '../domain/billFilter';
-import { getYearRange } from '../domain/calendarDate';
+import { getYear, getYearRange } from '../domain/calendarDate';
 import {
   attributeWithholdings,
   calculateTotalCosts,
@@ -18,8 +19,9 @@ import {
   type RefundStatus,
 } from '../domain/refund';
 import { getAccess } from './access';
-import type { ServiceContext } from './context';
+import { getToday, type ServiceContext } from './context';
 import {
+  countInsurerSubmissions,
   getHeldBillFilter,
   listPlanCoverages,
   type PlanCoverage,
@@ -29,13 +31,20 @@ export interface RefundOverview extends PlanCoverage, RefundStatus {
   /** `null` without Premium. */
   recommendation: RefundRecommendation | null;
   heldBillFilter: BillFilter;
+  /** The plan's bills that the insurer has already received. */
+  submittedBillCount: number;
 }
 
 export interface YearOverview {
   year: number;
+  /** Whether the year has a bill, a treatment, a withholding or a plan. */
+  hasData: boolean;
+  billCount: number;
   costs: Costs;
   /** The annual amount that `costs.withheldCents.benefits` counts towards. */
   deductibleCents: number;
+  /** What the benefits office withheld towards it, oldest notice first. */
+  deductibleWithholdings: AttributedWithholding[];
   /** The household's plan first. */
   refunds: RefundOverview[];
 }
@@ -50,16 +59,36 @@ export async function getYearOverview(
   );
   const bills = await selectBills(database, { dateRange: getYearRange(year) });
   const coverages = await listPlanCoverages(database, year);
+  const withholdings = await listWithholdings(database, year);
   return {
     year,
-    costs: calculateTotalCosts(bills, await listWithholdings(database, year)),
+    hasData: (await selectYearsWithData(database)).includes(year),
+    billCount: bills.length,
+    costs: calculateTotalCosts(bills, withholdings),
     deductibleCents: coverages[0].plan.deductibleCents,
+    deductibleWithholdings: withholdings.filter(
+      ({ payer }) => payer === 'benefits',
+    ),
     refunds: await Promise.all(
       coverages.map(coverage =>
         getRefundOverview(database, coverage, hasRecommendation),
       ),
     ),
   };
+}
+
+/** The last three years and every other year with data, newest first. */
+export async function listOverviewYears(
+  context: ServiceContext,
+): Promise<number[]> {
+  const currentYear = getYear(getToday(context));
+  const years = new Set([
+    currentYear,
+    currentYear - 1,
+    currentYear - 2,
+    ...(await selectYearsWithData(context.database)),
+  ]);
+  return [...years].sort((left, right) => right - left);
 }
 
 /** What both payers withheld towards the deductibles of `year`. */
@@ -88,5 +117,11 @@ async function getRefundOverview(
   const recommendation = hasRecommendation
     ? getRefundRecommendation(coverage.plan, status)
     : null;
-  return { ...coverage, ...status, recommendation, heldBillFilter };
+  return {
+    ...coverage,
+    ...status,
+    recommendation,
+    heldBillFilter,
+    submittedBillCount: await countInsurerSubmissions(database, coverage),
+  };
 }

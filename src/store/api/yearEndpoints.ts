@@ -1,5 +1,12 @@
-import { deleteYearPlan, saveYearPlan } from '../../services/refundPlans';
-import { getYearOverview } from '../../services/yearOverview';
+import {
+  deleteYearPlan,
+  getYearPlanDetail,
+  saveYearPlan,
+} from '../../services/refundPlans';
+import {
+  getYearOverview,
+  listOverviewYears,
+} from '../../services/yearOverview';
 import { defineMutation, defineQuery, serviceApi } from './serviceApi';
 
 export const yearEndpoints = serviceApi.injectEndpoints({
@@ -7,6 +14,8 @@ export const yearEndpoints = serviceApi.injectEndpoints({
     saveYearPlan: build.mutation(defineMutation(saveYearPlan)),
     deleteYearPlan: build.mutation(defineMutation(deleteYearPlan)),
     getYearOverview: build.query(defineQuery(getYearOverview)),
+    getYearPlanDetail: build.query(defineQuery(getYearPlanDetail)),
+    listOverviewYears: build.query(defineQuery(listOverviewYears)),
   }),
 });
 
@@ -14,4 +23,6 @@ export const {
   useSaveYearPlanMutation,
   useDeleteYearPlanMutation,
   useGetYearOverviewQuery,
+  useGetYearPlanDetailQuery,
+  useListOverviewYearsQuery,
 } = yearEndpoints;
