@@ -13,7 +13,7 @@ export type DerivationParameters =
 
 /** The subset of Web Crypto that the app uses. */
 export interface Cryptography {
-  getRandomValues(bytes: Uint8Array): Uint8Array;
+  getRandomValues(bytes: Uint8Array<ArrayBuffer>): Uint8Array;
   subtle: {
     importKey(
       format: 'raw',
