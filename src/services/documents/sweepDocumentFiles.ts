@@ -3,7 +3,7 @@ import type { ServiceContext } from '../context';
 import type { DirectoryFileStore } from '../directoryFileStore';
 
 /** Within this time, an edit on another device can restore a deleted bill with its documents. */
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+export const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 /**
  * Removes the files of discarded drafts, of interrupted writes and of expired
