@@ -97,3 +97,11 @@ export function toDocumentEntry({
     checksum,
   };
 }
+
+async function selectActiveRecords<Name extends Entity>(
+  database: Database,
+  entity: Name,
+): Promise<EntityRecords[Name][]> {
+  const records = await selectAllRecords(database, entity);
+  return records.filter(record => record.deletedAt === null);
+}

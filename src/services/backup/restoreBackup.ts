@@ -2,6 +2,7 @@ import { deleteAllRecords, selectAllRecords } from '../../db/allRecords';
 import { selectDeviceState } from '../../db/deviceState';
 import type { Database } from '../../db/schema';
 import { AppError } from '../../domain/errors';
+import type { DocumentRecord } from '../../domain/records/document';
 import type { AppPlatform } from '../../types/platform';
 import { indexById } from '../../utils/collections';
 import { runTransaction, type ServiceContext } from '../context';
@@ -18,66 +19,83 @@ import {
 
 /**
  * Replaces the household's data with `backup` and turns sync off. The staged
- * files have new names, so only the one transaction switches from old to new.
- * Consumes `backup`, also when it fails.
+ * files have new names, so only the commit switches from the old data to the
+ * new. Consumes `backup`, also when it fails.
  */
 export async function restoreBackup(
   context: ServiceContext,
   backup: StagedBackup,
 ): Promise<void> {
-  const { fileSystem } = context.platform;
-  const documentDirectory = getDocumentDirectory(fileSystem);
-  let unreferencedFiles = [...backup.files.values()];
+  const { platform, database } = context;
+  const previousDocuments = await selectAllRecords(database, 'documents');
+  const documents = buildDocumentRecords(platform, backup, previousDocuments);
 
   try {
-    for (const { storedName } of backup.files.values()) {
-      await fileSystem.movePath(
-        `${backup.directory}/${storedName}`,
-        `${documentDirectory}/${storedName}`,
-      );
-    }
-    unreferencedFiles = await runTransaction(context, transaction =>
-      replaceRecords(context.platform, transaction, backup),
-    );
+    await runTransaction(context, async transaction => {
+      await assertNotViewer(transaction);
+      // Inside the transaction, so that the orphan sweep cannot query between a move and the commit.
+      await moveStagedFiles(platform, backup);
+      await deleteAllRecords(transaction);
+      await storeRecords(transaction, { ...backup.records, documents });
+      await resetSyncState(transaction);
+      await recordBackup(transaction, backup.summary.createdAt);
+    });
   } finally {
-    for (const { storedName } of unreferencedFiles) {
-      await discardPath(fileSystem, `${documentDirectory}/${storedName}`);
-    }
-    await discardPath(fileSystem, backup.directory);
+    await discardPath(platform.fileSystem, backup.directory);
+    // A failed cleanup does not change the outcome, and the next launch sweeps the rest.
+    await removeUnreferencedFiles(context, [
+      ...previousDocuments,
+      ...documents,
+    ]).catch(() => undefined);
   }
 }
 
-/** Resolves the files that only the replaced records refer to. */
-async function replaceRecords(
-  platform: AppPlatform,
-  transaction: Database,
-  { summary, records, files }: StagedBackup,
-): Promise<FileReference[]> {
+async function assertNotViewer(transaction: Database): Promise<void> {
   const { syncRole } = await selectDeviceState(transaction);
   if (syncRole === 'viewer') {
     throw new AppError('read_only', 'syncRole "viewer" cannot import a backup');
   }
+}
 
-  const currentDocuments = await selectAllRecords(transaction, 'documents');
-  const currentFiles = indexById(currentDocuments);
-  const documents = records.documents.map(document => {
-    // A document's content never changes, so this device's file can stand in for one that the backup lacks.
+function buildDocumentRecords(
+  platform: AppPlatform,
+  { records, files }: StagedBackup,
+  previousDocuments: readonly DocumentRecord[],
+): DocumentRecord[] {
+  // A document's content never changes, so this device's file can replace one that the backup lacks.
+  const previousFiles = indexById(previousDocuments);
+  return records.documents.map(document => {
     const { storedName, keyHex } =
       files.get(document.id) ??
-      currentFiles.get(document.id) ??
+      previousFiles.get(document.id) ??
       createFileReference(platform);
     return { ...document, storedName, keyHex };
   });
+}
 
-  await deleteAllRecords(transaction);
-  await storeRecords(transaction, { ...records, documents });
-  await resetSyncState(transaction);
-  await recordBackup(transaction, summary.createdAt);
+async function moveStagedFiles(
+  { fileSystem }: AppPlatform,
+  { directory, files }: StagedBackup,
+): Promise<void> {
+  for (const { storedName } of files.values()) {
+    await fileSystem.movePath(
+      `${directory}/${storedName}`,
+      `${getDocumentDirectory(fileSystem)}/${storedName}`,
+    );
+  }
+}
 
+async function removeUnreferencedFiles(
+  { database, documentStore }: ServiceContext,
+  files: readonly FileReference[],
+): Promise<void> {
+  const documents = await selectAllRecords(database, 'documents');
   const referencedNames = new Set(
     documents.map(({ storedName }) => storedName),
   );
-  return currentDocuments.filter(
-    ({ storedName }) => !referencedNames.has(storedName),
-  );
+  for (const { storedName } of files) {
+    if (!referencedNames.has(storedName)) {
+      await documentStore.remove(storedName);
+    }
+  }
 }
