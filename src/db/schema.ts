@@ -67,7 +67,7 @@ export interface Tables {
   deviceState: DeviceStateRow;
   outbox: OutboxRow;
   syncState: SyncStateRow;
-  /** The document files that both this device and the cloud directory have. */
+  /** The document files that the cloud directory is known to have. */
   syncedFiles: { storedName: string };
   syncLog: SyncLogEntry & { id: Generated<number> };
 }
