@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import {
+  useSyncProgress,
+  useSyncScheduler,
+} from '../../hooks/useSyncScheduler';
+import { useSyncTimeFormats } from '../../hooks/useSyncTimeFormats';
+import type { SyncStatus } from '../../services/sync/syncStatus';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import {
+  CloudCheckIcon,
+  CloudIcon,
+  CloudOffIcon,
+  CloudUploadIcon,
+  RefreshCwIcon,
+} from '../icons';
+import { RowSpinner } from './RowSpinner';
+
+interface Props {
+  status: SyncStatus;
+}
+
+export function SyncStatusRow({
+  status: { lastSyncAt, pauseCause, pendingChangeCount },
+}: Props) {
+  const { t } = useTranslation(['sync', 'errors']);
+  const { formatLastSync } = useSyncTimeFormats();
+  const { requestSync } = useSyncScheduler();
+  const progress = useSyncProgress();
+
+  if (progress) {
+    return (
+      <ListRow
+        icon={CloudIcon}
+        title={t('status.running')}
+        subtitle={t(`step.${progress.step}`)}
+        trailing={<RowSpinner />}
+      />
+    );
+  }
+
+  const syncButton = (
+    <IconButton
+      variant="plain"
+      icon={RefreshCwIcon}
+      label={t('status.syncNow')}
+      onPress={() => void requestSync()}
+    />
+  );
+  if (pauseCause) {
+    return (
+      <ListRow
+        icon={CloudOffIcon}
+        tone="warning"
+        title={t('status.paused')}
+        subtitle={[t(`errors:${pauseCause}`), formatLastSync(lastSyncAt)].join(
+          '\n',
+        )}
+        trailing={syncButton}
+      />
+    );
+  }
+
+  const hasPendingChanges = pendingChangeCount > 0;
+  return (
+    <ListRow
+      icon={hasPendingChanges ? CloudUploadIcon : CloudCheckIcon}
+      tone={hasPendingChanges ? 'primary' : 'success'}
+      title={
+        hasPendingChanges
+          ? t('status.pending', { count: pendingChangeCount })
+          : t('status.synced')
+      }
+      subtitle={formatLastSync(lastSyncAt)}
+      trailing={syncButton}
+    />
+  );
+}
