@@ -1,4 +1,4 @@
-import { useFormik, type FormikErrors } from 'formik';
+import { useFormik } from 'formik';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -13,6 +13,12 @@ export interface FieldBinding<Value> {
   onBlur?: (name: string) => void;
 }
 
+/** `Input` while the user types: each of `Fields` can still be empty. */
+export type WithEmptyFields<Input, Fields extends keyof Input> = Omit<
+  Input,
+  Fields
+> & { [Field in Fields]: Input[Field] | null };
+
 export interface Form<Values> {
   values: Values;
   isDirty: boolean;
@@ -25,6 +31,13 @@ export interface Form<Values> {
   ) => FieldBinding<Values[Name]>;
   /** Like `bindField`, for the nested `value` at a dotted `path`. */
   bindPath: <Value>(path: string, value: Value) => FieldBinding<Value>;
+  /** For a control without a binding. Counts as the user's input. */
+  setValue: <Name extends keyof Values & string>(
+    name: Name,
+    value: Values[Name],
+  ) => void;
+  hasUserEdited: (name: keyof Values & string) => boolean;
+  /** For values that the app proposes. */
   updateValues: (
     changes: Partial<Values> | ((values: Values) => Partial<Values>),
   ) => void;
@@ -35,7 +48,7 @@ interface FormOptions<Values, Output> {
   initialValues: Values;
   /** Its error messages are keys of the `validation` text namespace. */
   schema: z.ZodType<Output>;
-  onSubmit: (output: Output) => Promise<void> | void;
+  onSubmit: (output: Output, values: Values) => Promise<void> | void;
 }
 
 export function useForm<Values extends object, Output>({
@@ -45,30 +58,37 @@ export function useForm<Values extends object, Output>({
 }: FormOptions<Values, Output>): Form<Values> {
   const { t } = useTranslation('validation');
   const isSubmittingRef = useRef(false);
+  const editedFieldsRef = useRef(new Set<string>());
 
-  function validateValues(values: Values): FormikErrors<object> {
+  function validateValues(values: Values): Record<string, string> {
     const issues =
       schema.safeParse(values, { reportInput: true }).error?.issues ?? [];
-    const errors: Record<string, string> = {};
+    const messages: Record<string, string> = {};
     for (const issue of issues) {
       const key = issue.input === null ? 'required' : issue.message;
       const maximum = issue.code === 'too_big' ? issue.maximum : undefined;
-      errors[issue.path.join('.')] ??= t(key, {
+      messages[issue.path.join('.')] ??= t(key, {
         defaultValue: t('invalid'),
         maximum,
       });
     }
-    return errors;
+    return messages;
   }
 
   const formik = useFormik<Values>({
     initialValues,
     validate: validateValues,
-    onSubmit: async values => onSubmit(schema.parse(values)),
+    // After two updates in one event, Formik would validate only the second.
+    validateOnChange: false,
+    validateOnBlur: false,
+    onSubmit: async values => onSubmit(schema.parse(values), values),
   });
-  const { setFieldValue, setFieldTouched, setValues } = formik;
+  const { setFieldValue, setFieldTouched, setFormikState } = formik;
   const onChange = useCallback(
-    (path: string, value: unknown) => void setFieldValue(path, value),
+    (path: string, value: unknown) => {
+      editedFieldsRef.current.add(path.replace(/\..*/, ''));
+      void setFieldValue(path, value);
+    },
     [setFieldValue],
   );
   const onBlur = useCallback(
@@ -77,19 +97,20 @@ export function useForm<Values extends object, Output>({
   );
   const updateValues = useCallback<Form<Values>['updateValues']>(
     changes =>
-      void setValues(values => ({
-        ...values,
-        ...(typeof changes === 'function' ? changes(values) : changes),
-      })),
-    [setValues],
+      setFormikState(state => {
+        const newValues =
+          typeof changes === 'function' ? changes(state.values) : changes;
+        return { ...state, values: { ...state.values, ...newValues } };
+      }),
+    [setFormikState],
   );
+
+  const errors = validateValues(formik.values);
 
   function getError(path: string): string | undefined {
     const isVisible =
       formik.submitCount > 0 || formik.getFieldMeta(path).touched;
-    return isVisible
-      ? (formik.errors as Record<string, string>)[path]
-      : undefined;
+    return isVisible ? errors[path] : undefined;
   }
 
   function bindPath<Value>(path: string, value: Value): FieldBinding<Value> {
@@ -114,6 +135,8 @@ export function useForm<Values extends object, Output>({
     getError,
     bindField: name => bindPath(name, formik.values[name]),
     bindPath,
+    setValue: onChange,
+    hasUserEdited: name => editedFieldsRef.current.has(name),
     updateValues,
     submitForm,
   };

@@ -20,6 +20,8 @@ import type { Notifications } from './notifications';
 import type { DatabaseDriver, Keystore, KeyValueStorage } from './storage';
 import type { SyncBackend } from './sync';
 
+export type PdfFontName = 'Figtree-Regular' | 'Figtree-SemiBold';
+
 /** Everything native. The entry point builds it and passes it to `App`. */
 export interface AppPlatform {
   clock: Clock;
@@ -40,6 +42,8 @@ export interface AppPlatform {
   cloudDirectory: CloudDirectory;
   /** Loads and initializes Firebase. `null` in a build without its settings. */
   connectSyncBackend: (() => Promise<SyncBackend>) | null;
+  /** Reads a file of assets/fonts, for embedding in a PDF. */
+  loadFont: (name: PdfFontName) => Promise<Uint8Array>;
   DatePicker: ComponentType<DatePickerProps>;
   PdfView: ComponentType<PdfViewProps>;
 }

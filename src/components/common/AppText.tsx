@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { TEXT_STYLES, type TextVariant } from '../../constants/typography';
@@ -18,10 +19,12 @@ export function AppText({
   color,
   isCentered,
   style,
+  children,
   ...textProps
 }: Props) {
   const { colors } = useTheme();
   const textStyle = TEXT_STYLES[variant];
+  const isMonospaced = variant === 'amount' || variant === 'smallAmount';
   const defaultColor =
     variant === 'secondary' || variant === 'caption'
       ? 'textSecondary'
@@ -42,11 +45,29 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {isMonospaced && typeof children === 'string'
+        ? narrowSpaces(children)
+        : children}
+    </Text>
+  );
+}
+
+/** A monospaced space would detach "€" from its number. */
+function narrowSpaces(text: string): ReactNode[] {
+  return text.split(/(\u00A0)/).map((part, partIndex) =>
+    part === '\u00A0' ? (
+      <Text key={partIndex} style={styles.space}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
   );
 }
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  space: { fontFamily: TEXT_STYLES.body.fontFamily, letterSpacing: 0 },
   centered: { textAlign: 'center' },
 });

@@ -1,31 +1,42 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { FieldBinding } from '../../hooks/useForm';
+import type { Option } from '../../types/option';
 import { Chip } from '../common/Chip';
-import { FieldFrame } from './FieldFrame';
-import type { SelectFieldProps } from './SelectField';
+import { FieldFrame, type FieldTexts } from './FieldFrame';
 
-/** A choice among a few options, all of them visible. */
-export function ChipField<Value>({
+interface Props<Value> extends FieldBinding<Value>, FieldTexts {
+  options: readonly Option<Value>[];
+}
+
+function ChipGroup<Value>({
   options,
+  name,
   value,
-  onSelect,
-  ...texts
-}: SelectFieldProps<Value>) {
+  onChange,
+  label,
+  hint,
+  error,
+}: Props<Value>) {
   return (
-    <FieldFrame {...texts}>
-      <View role="radiogroup" aria-label={texts.label} style={styles.chips}>
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option, optionIndex) => (
           <Chip
             key={optionIndex}
             role="radio"
             label={option.label}
             isSelected={option.value === value}
-            onPress={() => onSelect(option.value)}
+            onPress={() => onChange(name, option.value)}
           />
         ))}
       </View>
     </FieldFrame>
   );
 }
+
+/** A choice among a few options. The cast restores the type parameter that `memo` drops. */
+export const ChipField = memo(ChipGroup) as typeof ChipGroup;
 
 const styles = StyleSheet.create({
   chips: {

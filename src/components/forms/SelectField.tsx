@@ -5,7 +5,7 @@ import { ChevronDownIcon } from '../icons';
 import type { FieldTexts } from './FieldFrame';
 import { PickerField } from './PickerField';
 
-export interface SelectFieldProps<Value> extends FieldTexts {
+interface Props<Value> extends FieldTexts {
   options: readonly Option<Value>[];
   value: Value;
   onSelect: (value: Value) => void;
@@ -16,7 +16,7 @@ export function SelectField<Value>({
   value,
   onSelect,
   ...texts
-}: SelectFieldProps<Value>) {
+}: Props<Value>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>

@@ -9,7 +9,12 @@ import {
   searchLinkableBills,
   type BillPage,
 } from '../../services/billQueries';
-import { deleteBill, saveBill, setPaidDate } from '../../services/bills';
+import {
+  deleteBill,
+  saveBill,
+  setPaidDate,
+  setTransferAmount,
+} from '../../services/bills';
 import {
   defineMutation,
   definePagedQuery,
@@ -31,6 +36,7 @@ export const billEndpoints = serviceApi.injectEndpoints({
     saveBill: build.mutation(defineMutation(saveBill)),
     deleteBill: build.mutation(defineMutation(deleteBill)),
     setPaidDate: build.mutation(defineMutation(setPaidDate)),
+    setTransferAmount: build.mutation(defineMutation(setTransferAmount)),
   }),
 });
 
@@ -45,4 +51,5 @@ export const {
   useSaveBillMutation,
   useDeleteBillMutation,
   useSetPaidDateMutation,
+  useSetTransferAmountMutation,
 } = billEndpoints;

@@ -1,0 +1,87 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Column } from '../../components/common/Flex';
+import { Logo } from '../../components/common/Logo';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import {
+  FingerprintPatternIcon,
+  ScanFaceIcon,
+  TriangleAlertIcon,
+} from '../../components/icons';
+import { SPACING } from '../../constants/layout';
+import { useBiometryType } from '../../hooks/useBiometryType';
+import { useStoreDispatch } from '../../hooks/useStore';
+import { useToast } from '../../hooks/useToast';
+import { unlockApp } from '../../store/lockThunks';
+
+export function LockScreen() {
+  const { t } = useTranslation('lock');
+  const dispatch = useStoreDispatch();
+  const { showConfirmation, showError } = useToast();
+  const biometryType = useBiometryType() ?? 'generic';
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function requestUnlock() {
+    dispatch(unlockApp(t('prompt'))).then(result => {
+      setHasFailed(result === 'failed');
+      if (result === 'no_passcode') {
+        showConfirmation(t('disabled'));
+      }
+    }, showError);
+  }
+
+  const requestInitialUnlock = useEffectEvent(requestUnlock);
+  useEffect(() => {
+    Keyboard.dismiss();
+    requestInitialUnlock();
+  }, []);
+
+  return (
+    <ScreenLayout
+      leading={null}
+      footerVariant="plain"
+      footer={
+        <>
+          {hasFailed && (
+            <Banner
+              tone="warning"
+              icon={TriangleAlertIcon}
+              message={t('failed')}
+            />
+          )}
+          <Button
+            icon={
+              biometryType === 'face_id' ? ScanFaceIcon : FingerprintPatternIcon
+            }
+            label={t('unlock')}
+            onPress={requestUnlock}
+          />
+        </>
+      }
+    >
+      <Column gap="xl" isFlexible style={styles.content}>
+        <Logo size={88} />
+        <Column gap="md">
+          <AppText role="heading" variant="title" isCentered>
+            {t('title')}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {t(`hint.${biometryType}`)}
+          </AppText>
+        </Column>
+      </Column>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.xl,
+  },
+});
