@@ -37,6 +37,7 @@ interface TaskSchedule {
 }
 
 export interface Task extends TaskSchedule {
+  id: string;
   bill: BillWithClaims;
   /** `false` for a future task, which only feeds the notifications. */
   isActive: boolean;
@@ -52,6 +53,7 @@ export function deriveTasks(
   const tasks = bills.flatMap(bill =>
     listSchedules(bill, today).map(schedule => ({
       ...schedule,
+      id: [bill.id, schedule.kind, schedule.payer].join(),
       bill,
       isActive: schedule.startDate <= today,
       isUrgent: isUrgent(schedule, today, lastUrgentDate),

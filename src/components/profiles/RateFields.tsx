@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { exceedsFullCoverage, getDefaultInsurerRate } from '../../domain/rates';
+import { rateSchema } from '../../domain/validation';
+import type { FieldBinding } from '../../hooks/useForm';
+import { Banner } from '../common/Banner';
+import { EqualColumns } from '../common/EqualColumns';
+import { IntegerField } from '../forms/NumberFields';
+import { TriangleAlertIcon } from '../icons';
+
+interface Props {
+  benefitRate: FieldBinding<number | null>;
+  insurerRate: FieldBinding<number | null>;
+}
+
+export function RateFields({ benefitRate, insurerRate }: Props) {
+  const { t } = useTranslation('profiles');
+  const rates = {
+    benefitRate: benefitRate.value ?? 0,
+    insurerRate: insurerRate.value ?? 0,
+  };
+
+  /** The insurer's rate follows until the user has set it to something else. */
+  function changeBenefitRate(name: string, rate: number | null) {
+    benefitRate.onChange(name, rate);
+    if (
+      insurerRate.value === null ||
+      insurerRate.value === proposeInsurerRate(benefitRate.value)
+    ) {
+      insurerRate.onChange(insurerRate.name, proposeInsurerRate(rate));
+    }
+  }
+
+  return (
+    <>
+      <EqualColumns>
+        <IntegerField
+          label={t('benefitRate')}
+          hint={t('benefitRateHint')}
+          unit="%"
+          {...benefitRate}
+          onChange={changeBenefitRate}
+        />
+        <IntegerField label={t('insurerRate')} unit="%" {...insurerRate} />
+      </EqualColumns>
+      {exceedsFullCoverage(rates) && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlertIcon}
+          message={t('ratesAbove100')}
+        />
+      )}
+    </>
+  );
+}
+
+function proposeInsurerRate(benefitRate: number | null): number | null {
+  const { data: validRate } = rateSchema.safeParse(benefitRate);
+  return validRate === undefined ? null : getDefaultInsurerRate(validRate);
+}
