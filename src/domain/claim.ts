@@ -18,6 +18,8 @@ const ROUNDING_TOLERANCE_CENTS = 1;
 
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
 
+export type DisplayStatus = ClaimStatus | 'held_back';
+
 export type DiscrepancyStatus = 'none' | 'open' | 'objected' | 'accepted';
 
 export const UNSETTLED_DISCREPANCIES: DiscrepancyStatus[] = [
@@ -107,6 +109,15 @@ export function isHeldBack(
     claim.payer === 'insurer' &&
     claim.status === 'not_submitted'
   );
+}
+
+/** The status as the user sees it. */
+export function getDisplayStatus(
+  bill: BillWithClaims,
+  payer: Payer,
+): DisplayStatus {
+  const claim = bill.claims[payer];
+  return isHeldBack(bill, claim) ? 'held_back' : claim.status;
 }
 
 export function hasUnsettledDiscrepancy({

@@ -7,7 +7,7 @@ import {
   type Bill,
   type BillInput,
 } from '../domain/records/bill';
-import { parseInput } from '../domain/validation';
+import { parseInput, positiveCentsSchema } from '../domain/validation';
 import { assertFeatureAvailable } from './access';
 import { buildAttachmentRecords } from './attachments';
 import type { ServiceContext } from './context';
@@ -94,6 +94,25 @@ export function setPaidDate(
             (paidDate === null || bill.paidDate === null),
         )
         .map(bill => ({ ...bill, paidDate })),
+    };
+  });
+}
+
+export async function setTransferAmount(
+  context: ServiceContext,
+  request: { billId: string; transferCents: number },
+): Promise<void> {
+  const transferCents = parseInput(positiveCentsSchema, request.transferCents);
+  await editRecords(context, async transaction => {
+    const bill = await selectRecord(transaction, 'bills', request.billId);
+    return {
+      bills: [
+        {
+          ...bill,
+          transferCents:
+            transferCents === bill.amountCents ? null : transferCents,
+        },
+      ],
     };
   });
 }

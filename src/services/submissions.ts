@@ -14,12 +14,12 @@ import type { ServiceContext } from './context';
 import { editRecords } from './editRecords';
 import { listRefundsAtRisk, type RefundAtRisk } from './refundPlans';
 
-interface SubmissionPreview {
+export interface SubmissionPreview {
   /** How many of the bills each payer has yet to receive, held-back ones included. */
   billCounts: Record<Payer, number>;
   heldBillCount: number;
-  /** What submitting all of them to the insurer may cost. */
-  refundsAtRisk: RefundAtRisk[];
+  /** What a submission to the insurer may cost. */
+  refundsAtRisk: Record<'withHeldBills' | 'withoutHeldBills', RefundAtRisk[]>;
   latestBillDate: CalendarDate | undefined;
 }
 
@@ -56,7 +56,16 @@ export async function getSubmissionPreview(
     billCounts: mapPayers(payer => submittableBills[payer].length),
     heldBillCount: bills.filter(bill => isHeldBack(bill, bill.claims.insurer))
       .length,
-    refundsAtRisk: await listRefundsAtRisk(database, submittableBills.insurer),
+    refundsAtRisk: {
+      withHeldBills: await listRefundsAtRisk(
+        database,
+        submittableBills.insurer,
+      ),
+      withoutHeldBills: await listRefundsAtRisk(
+        database,
+        listSubmittableBills(bills, 'insurer', false),
+      ),
+    },
     latestBillDate: billDates.sort(compareDates).at(-1),
   };
 }

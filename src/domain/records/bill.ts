@@ -56,11 +56,13 @@ const billFieldsSchema = z.object({
 
 /** The fields that the user edits, with the rules that span several of them. */
 export const billInputSchema = billFieldsSchema
+  .overwrite(bill =>
+    bill.category === 'care'
+      ? bill
+      : { ...bill, careHealthCents: null, careCareCents: null },
+  )
   .refine(
-    bill =>
-      bill.category !== 'care' ||
-      (bill.careHealthCents ?? 0) + (bill.careCareCents ?? 0) ===
-        bill.amountCents,
+    bill => bill.category !== 'care' || calculateCareRemainderCents(bill) === 0,
     { path: ['careCareCents'], message: 'care_parts_mismatch' },
   )
   .refine(bill => (bill.eligibleCents ?? 0) <= bill.amountCents, {
@@ -125,3 +127,15 @@ export const BILL_DEFAULTS = {
   iban: '',
   transferCents: null,
 } satisfies Partial<BillInput>;
+
+/** The part of the amount that neither care part covers. Must be 0 to save. */
+export function calculateCareRemainderCents(
+  bill: Pick<
+    z.infer<typeof billFieldsSchema>,
+    'amountCents' | 'careHealthCents' | 'careCareCents'
+  >,
+): number {
+  return (
+    bill.amountCents - (bill.careHealthCents ?? 0) - (bill.careCareCents ?? 0)
+  );
+}
