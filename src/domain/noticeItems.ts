@@ -33,6 +33,7 @@ export interface ItemAssessment {
   /** The expected share that other notices have not reimbursed. */
   expectedCents: number;
   shortfallCents: number;
+  surplusCents: number;
   isClaimedDifferent: boolean;
 }
 
@@ -85,6 +86,18 @@ export function createExpectedItems(
   });
 }
 
+/** Moves `item` to `bill`. On a care bill, it takes the part that it claims. */
+export function linkItem(item: MatchedItem, bill: BillWithItems): MatchedItem {
+  const claimedPart =
+    item.claimedCents === bill.careHealthCents ? 'health' : 'care';
+  return {
+    ...item,
+    bill,
+    billId: bill.id,
+    carePart: bill.category === 'care' ? claimedPart : null,
+  };
+}
+
 /** Returns `null` for an unlinked item, of which nothing is expected. */
 export function assessItem(
   item: MatchedItem,
@@ -104,6 +117,7 @@ export function assessItem(
       expectedCents,
       item.reimbursedCents,
     ),
+    surplusCents: calculateShortfallCents(item.reimbursedCents, expectedCents),
     isClaimedDifferent:
       !isTopUp && item.claimedCents !== getPartCents(item.bill, item.carePart),
   };

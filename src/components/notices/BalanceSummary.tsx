@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import type { NoticeBalance } from '../../domain/noticeBalance';
+import type { Payer } from '../../domain/payer';
+import { AmountRow } from '../common/AmountRow';
+import { Column, Row } from '../common/Flex';
+import { Icon } from '../common/Icon';
+import { CircleAlertIcon, CircleCheckIcon } from '../icons';
+
+interface Props {
+  payer: Payer;
+  balance: NoticeBalance;
+  /** `false` until the user has entered the total paid. */
+  hasTotal?: boolean;
+}
+
+/** The check that items minus the withheld amount equal the total paid. */
+export function BalanceSummary({ payer, balance, hasTotal = true }: Props) {
+  const { t } = useTranslation('notices');
+  const { itemsCents, withheldCents, payableCents, differenceCents } = balance;
+  const result =
+    differenceCents === 0
+      ? ({
+          icon: CircleCheckIcon,
+          color: 'success',
+          label: t('balance.matches'),
+          cents: payableCents,
+        } as const)
+      : ({
+          icon: CircleAlertIcon,
+          color: 'warning',
+          label: t(
+            differenceCents > 0 ? 'balance.paidMore' : 'balance.paidLess',
+          ),
+          cents: Math.abs(differenceCents),
+        } as const);
+
+  return (
+    <Column>
+      <AmountRow label={t('items')} cents={itemsCents} />
+      {withheldCents > 0 && (
+        <AmountRow label={t(`deductible.${payer}`)} cents={-withheldCents} />
+      )}
+      {hasTotal && (
+        <Row gap="xs">
+          <Icon icon={result.icon} color={result.color} size={18} />
+          <Column isFlexible>
+            <AmountRow
+              label={result.label}
+              cents={result.cents}
+              color={result.color}
+            />
+          </Column>
+        </Row>
+      )}
+    </Column>
+  );
+}

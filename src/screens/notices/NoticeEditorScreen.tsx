@@ -1,0 +1,185 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common/Banner';
+import { IconButton } from '../../components/common/IconButton';
+import { PendingScreen } from '../../components/common/PendingScreen';
+import { DocumentsField } from '../../components/forms/DocumentsField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { PaperclipIcon, SparklesIcon } from '../../components/icons';
+import { BalanceSummary } from '../../components/notices/BalanceSummary';
+import { GrossProposalSheet } from '../../components/notices/GrossProposalSheet';
+import { NoticeFields } from '../../components/notices/NoticeFields';
+import {
+  createCorrectionValues,
+  createNewNoticeValues,
+  createStoredNoticeValues,
+  noticeFormSchema,
+  resolveWithholdings,
+  type NoticeFormValues,
+} from '../../components/notices/noticeFormValues';
+import {
+  calculateNoticeBalance,
+  proposeGrossItems,
+} from '../../domain/noticeBalance';
+import type { MatchedItem } from '../../domain/noticeItems';
+import { centsSchema } from '../../domain/validation';
+import { useEditorExit } from '../../hooks/useEditorExit';
+import { useForm } from '../../hooks/useForm';
+import { useNoticeReading } from '../../hooks/useNoticeReading';
+import { useToday } from '../../hooks/useStore';
+import { useGetBillDetailQuery } from '../../store/api/billEndpoints';
+import {
+  useGetNoticeDetailQuery,
+  useSaveNoticeMutation,
+} from '../../store/api/noticeEndpoints';
+import type { ScreenProps } from '../../types/navigation';
+import { getIds } from '../../utils/collections';
+
+export function NoticeEditorScreen({ route }: ScreenProps<'NoticeEditor'>) {
+  const {
+    noticeId,
+    replacesNoticeId,
+    billId,
+    payer = 'benefits',
+    documents = [],
+  } = route.params ?? {};
+  const sourceNoticeId = noticeId ?? replacesNoticeId;
+  const today = useToday();
+  const noticeQuery = useGetNoticeDetailQuery(sourceNoticeId ?? skipToken);
+  const billQuery = useGetBillDetailQuery(billId ?? skipToken);
+  const notice = noticeQuery.data;
+
+  if ((sourceNoticeId && !notice) || (billId && !billQuery.data)) {
+    return <PendingScreen queries={[noticeQuery, billQuery]} />;
+  }
+  if (!notice) {
+    return (
+      <NoticeEditor
+        initialValues={createNewNoticeValues(
+          payer,
+          today,
+          documents,
+          billQuery.data,
+        )}
+      />
+    );
+  }
+  return (
+    <NoticeEditor
+      initialValues={
+        noticeId
+          ? createStoredNoticeValues(notice)
+          : createCorrectionValues(notice, today)
+      }
+    />
+  );
+}
+
+function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
+  const { t } = useTranslation(['notices', 'common']);
+  const { isExiting, exitEditor } = useEditorExit();
+  const [saveNotice, { isLoading: isSaving }] = useSaveNoticeMutation();
+  const [isAttaching, setIsAttaching] = useState(
+    initialValues.documents.length > 0,
+  );
+  const [grossItems, setGrossItems] = useState<MatchedItem[] | null>(null);
+
+  async function saveValues(values: NoticeFormValues) {
+    const input = {
+      ...values,
+      withholdings: resolveWithholdings(values),
+      totalPaidCents: values.totalPaidCents ?? 0,
+    };
+    const { error } = await saveNotice({
+      noticeId: values.id,
+      input,
+      documentIds: getIds(values.documents),
+    });
+    if (!error) {
+      exitEditor(t('saved'));
+    }
+  }
+
+  const form = useForm({
+    initialValues,
+    schema: noticeFormSchema,
+    onSubmit: async ({ totalPaidCents }, values) => {
+      const proposal = proposeGrossItems(
+        {
+          ...values,
+          totalPaidCents,
+          withholdings: resolveWithholdings(values),
+        },
+        values.items,
+      );
+      if (proposal) {
+        setGrossItems(proposal);
+      } else {
+        await saveValues(values);
+      }
+    },
+  });
+  const hasReadValues = useNoticeReading(form);
+  const { id, payer, items, documents } = form.values;
+  const totalPaidCents = centsSchema.safeParse(form.values.totalPaidCents).data;
+  const balance = calculateNoticeBalance(
+    {
+      totalPaidCents: totalPaidCents ?? 0,
+      withholdings: resolveWithholdings(form.values),
+    },
+    items,
+  );
+
+  return (
+    <FormScreen
+      form={{ ...form, isSubmitting: form.isSubmitting || isSaving }}
+      isExiting={isExiting}
+      hasUnsavedInput={id === null && documents.length > 0}
+      title={t(id === null ? `newTitle.${payer}` : `name.${payer}`)}
+      actions={
+        !isAttaching && (
+          <IconButton
+            icon={PaperclipIcon}
+            label={t('attach')}
+            onPress={() => setIsAttaching(true)}
+          />
+        )
+      }
+      summary={
+        items.length > 0 && (
+          <BalanceSummary
+            payer={payer}
+            balance={balance}
+            hasTotal={totalPaidCents !== undefined}
+          />
+        )
+      }
+    >
+      {isAttaching && (
+        <DocumentsField
+          documents={documents}
+          updateValues={form.updateValues}
+        />
+      )}
+      {hasReadValues && (
+        <Banner
+          tone="primary"
+          icon={SparklesIcon}
+          message={t('common:reviewReadValues')}
+        />
+      )}
+      <NoticeFields form={form} />
+      {grossItems && (
+        <GrossProposalSheet
+          items={items}
+          grossItems={grossItems}
+          onChoose={chosenItems =>
+            void saveValues({ ...form.values, items: [...chosenItems] })
+          }
+          onClose={() => setGrossItems(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}
