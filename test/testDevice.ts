@@ -93,6 +93,7 @@ export function createTestDevice(options: TestDeviceOptions = {}): TestDevice {
       openFileStore: () => cloudStore,
     },
     connectSyncBackend,
+    loadFont: name => fileSystem.readFile(`assets/fonts/${name}.ttf`),
     DatePicker: () => null,
     PdfView: () => null,
   };

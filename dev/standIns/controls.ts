@@ -13,6 +13,10 @@ export interface StandInState {
   /** Identifies the store account's purchase. `null` when it has none. */
   purchaseId: string | null;
   cameraAccess: 'granted' | 'camera_denied' | 'unavailable';
+  /** What the preview's scanner returns: a bundled page or chosen image files. */
+  scanSource: 'sample' | 'files';
+  /** The last text that the preview's share sheet received. */
+  sharedText: string;
   hasBiometrics: boolean;
   authenticationResult: AuthenticationResult;
   /** `undetermined` becomes `granted` when the app asks. */
@@ -32,6 +36,8 @@ const DEFAULT_STATE: StandInState = {
   purchaseResult: 'purchased',
   purchaseId: null,
   cameraAccess: 'granted',
+  scanSource: 'sample',
+  sharedText: '',
   hasBiometrics: true,
   authenticationResult: 'success',
   notificationPermission: 'undetermined',
@@ -51,4 +57,16 @@ export function createControls(
     },
     subscribe: updates.subscribe,
   };
+}
+
+/** Rejects while `offline`, and never settles while `stalled`. */
+export function simulateConnection({ getState }: Controls): Promise<void> {
+  switch (getState().connectivity) {
+    case 'online':
+      return Promise.resolve();
+    case 'offline':
+      return Promise.reject(new TypeError('connectivity is "offline"'));
+    case 'stalled':
+      return new Promise(() => undefined);
+  }
 }
