@@ -28,6 +28,7 @@ function findChromium(): string {
 export default defineConfig<AppOptions>({
   testDir: 'test/e2e',
   outputDir: `build/playwright/${port}`,
+  globalSetup: './test/e2e/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',

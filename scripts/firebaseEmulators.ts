@@ -26,6 +26,14 @@ export function hasFirebaseCli(): boolean {
     .some(directory => existsSync(path.join(directory, 'firebase')));
 }
 
+/** Whether the emulators of `DEV_PROJECT` already answer. */
+export function areEmulatorsRunning(): Promise<boolean> {
+  return fetch(`http://${EMULATOR_HOST}:${DEV_PROJECT.ports.auth}`).then(
+    response => response.ok,
+    () => false,
+  );
+}
+
 async function writeJsonFile(filePath: string, content: object): Promise<void> {
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, JSON.stringify(content, null, 2));

@@ -63,7 +63,9 @@ export async function pickDate(
 }
 
 export async function waitUntilSheetCloses(): Promise<void> {
-  await waitFor(() => expect(screen.UNSAFE_queryByType(Modal)).toBeNull());
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0),
+  );
 }
 
 export async function suspendApp(

@@ -11,6 +11,7 @@ export interface DemoBill {
   provider: keyof typeof PROVIDER_CATEGORIES;
   cents: number;
   dueInDays?: number;
+  isDocumentMissing?: boolean;
   /** What the benefits office paid less than expected, and why. */
   reduction?: { cents: number; reason: string; isAccepted?: boolean };
 }
@@ -52,7 +53,7 @@ export const DEMO_SUBMISSIONS: DemoSubmission[] = [
     bills: [
       { daysAgo: 2, person: 'Mia', provider: 'Kinderarztpraxis Süd', cents: 14_235, dueInDays: 12 },
       { daysAgo: 4, person: 'Anna', provider: 'Physio am Park', cents: 19_800 },
-      { daysAgo: 19, person: 'Anna', provider: 'Löwen-Apotheke', cents: 3_449 },
+      { daysAgo: 19, person: 'Anna', provider: 'Löwen-Apotheke', cents: 3_449, isDocumentMissing: true },
     ],
   },
   {

@@ -26,6 +26,7 @@ import {
   type DemoPerson,
   type DemoSubmission,
 } from './demoData';
+import { storeDemoInvoice } from './demoInvoice';
 
 const REALISTIC_SCALE = { amountFactor: 1, nameSuffix: '', providerSuffix: '' };
 const EXTREME_SCALE = {
@@ -118,7 +119,7 @@ async function addSubmission(
 
 async function addBill(
   demo: Demo,
-  { daysAgo, person, provider, cents, dueInDays }: DemoBill,
+  { daysAgo, person, provider, cents, dueInDays, isDocumentMissing }: DemoBill,
 ): Promise<string> {
   const payment =
     dueInDays === undefined
@@ -138,7 +139,10 @@ async function addBill(
     holdForRefund: person === 'Jonas',
     invoiceNumber: `R-${48_000 - daysAgo * 17}`,
   };
-  return saveBill(demo.context, { billId: null, input, documentIds: [] });
+  const documentIds = isDocumentMissing
+    ? []
+    : [await storeDemoInvoice(demo.context, { ...input, provider }, person)];
+  return saveBill(demo.context, { billId: null, input, documentIds });
 }
 
 async function addNotice(

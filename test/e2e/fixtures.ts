@@ -16,7 +16,7 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
   isSyncOn: [false, { option: true }],
 
   app: async (
-    { page, baseURL, locale = 'en', demoSetup, screenshotDirectory, isSyncOn },
+    { page, baseURL, locale, demoSetup, screenshotDirectory, isSyncOn },
     provideFixture,
   ) => {
     const violations: string[] = [];
@@ -36,7 +36,11 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
     });
 
     await provideFixture(
-      createAppDriver(page, { locale, demoSetup, screenshotDirectory }),
+      createAppDriver(page, {
+        locale: locale ?? 'en',
+        demoSetup,
+        screenshotDirectory,
+      }),
     );
 
     expect(violations).toEqual([]);
