@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canUseFeature } from '../../domain/access';
+import { useGetAccessQuery } from '../../store/api/accessEndpoints';
+import { AppText } from '../common/AppText';
+import { OperationProgress } from '../common/OperationProgress';
+import type { ExportOperation } from './useExportOperation';
+
+interface Props {
+  operation: ExportOperation;
+  progressLabel: string;
+  /** The buttons that start an export. */
+  children: ReactNode;
+}
+
+export function ExportFooter({ operation, progressLabel, children }: Props) {
+  const { t } = useTranslation('export');
+  const { data: access } = useGetAccessQuery();
+  if (operation.fraction !== null) {
+    return (
+      <OperationProgress
+        label={progressLabel}
+        fraction={operation.fraction}
+        onCancel={operation.cancelExport}
+      />
+    );
+  }
+  return (
+    <>
+      {access && !canUseFeature(access, 'export') && (
+        <AppText variant="caption" isCentered>
+          {t('premiumHint')}
+        </AppText>
+      )}
+      {children}
+    </>
+  );
+}

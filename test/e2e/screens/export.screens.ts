@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { buildTextPdf } from '../../export/exportDocuments';
+import type { AppDriver } from '../appDriver';
+import { test } from '../fixtures';
+
+/** The accessible name of a row is its title followed by its value. */
+function pressRow(
+  app: AppDriver,
+  title: string,
+  role: 'button' | 'radio' = 'button',
+): Promise<void> {
+  return app.pressControl(new RegExp(`^${title}`), role);
+}
+
+/** Attaches a PDF of 2.4 MB to the first bill that has no document. */
+async function attachLargePdf(app: AppDriver, page: Page): Promise<void> {
+  const { t } = app;
+  const fileName = 'Rechnung.pdf';
+  const buffer = Buffer.from(await buildTextPdf('Rechnung', 2_400_000));
+  await app.pressControl(t('export:withoutDocument.complete'));
+  await app.pressControl(/€/);
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.pressControl(t('documents:choosePdf'));
+  await (
+    await fileChooser
+  ).setFiles({ name: fileName, mimeType: 'application/pdf', buffer });
+  await app.getControl(t('documents:view', { fileName })).waitFor();
+  await app.pressControl(t('common:actions.save'));
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.openDemo();
+  await app.pressControl(app.t('home:shortcuts.Export'));
+});
+
+test('package options', async ({ app }) => {
+  const { t } = app;
+  await app.pressControl(t('export:withoutDocument.complete'));
+  await app.checkScreen(
+    'export-without-document',
+    t('export:withoutDocument.message'),
+  );
+
+  await app.pressControl(t('common:actions.close'));
+  await pressRow(app, t('export:options.people'));
+  await app.checkScreen('export-people', t('common:actions.apply'));
+
+  await app.pressControl(t('common:actions.close'));
+  await pressRow(app, t('export:options.year'));
+  await app.pressControl('2025', 'radio');
+  await app.checkScreen('export-empty', t('export:packages.empty.title'));
+});
+
+test('packages', async ({ app, page }) => {
+  const { t } = app;
+  await attachLargePdf(app, page);
+  await app.checkScreen('export', 'Beihilfe-Paket-1.pdf');
+
+  await pressRow(app, t('export:options.limit'));
+  await app.pressControl(/^2\sMB$/, 'radio');
+  await app.checkScreen('export-size-limit', t('export:options.limitMessage'));
+
+  await app.pressControl(t('common:actions.apply'));
+  await app.checkScreen(
+    'export-oversized',
+    t('export:packages.oversized', { count: 1, limit: 2 }),
+  );
+
+  await app.pressControl(t('export:packages.select'));
+  await app.pressControl(/€/, 'checkbox');
+  await app.checkScreen(
+    'export-selection',
+    t('export:packages.finishSelection'),
+  );
+});
+
+test('sharing a package', async ({ app, page }) => {
+  const { t } = app;
+  await attachLargePdf(app, page);
+  await pressRow(app, 'Beihilfe-Paket-1.pdf');
+  await app.checkScreen('export-package', t('export:packages.shareOne'));
+
+  await app.pressControl(t('export:packages.shareOne'));
+  await app.checkScreen('export-shared', t('export:packages.submitMessage'));
+
+  await app.pressControl(t('common:actions.close'));
+  await page.evaluate(() => {
+    const fileSystem = window.previewDevice?.platform.fileSystem;
+    return fileSystem?.removePath(`${fileSystem.dataDirectory}/documents`);
+  });
+  await app.pressControl(t('export:packages.share.combined', { count: 1 }));
+  await app.checkScreen('export-unreadable', t('export:unreadable.message'));
+});
+
+test('tax summary', async ({ app }) => {
+  const { t } = app;
+  await app.pressControl(t('export:output.taxSummary'), 'radio');
+  await app.checkScreen('export-tax-summary', t('export:taxSummary.sharePdf'));
+
+  await app.setStandIns({ purchaseId: null });
+  await pressRow(app, t('export:options.dateBasis'));
+  await pressRow(app, t('export:dateBasis.paidDate.label'), 'radio');
+  await app.getControl(t('export:taxSummary.sharePdf')).waitFor();
+  await app.checkScreen('export-tax-summary-free', t('export:premiumHint'));
+});
