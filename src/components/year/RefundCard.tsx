@@ -65,19 +65,17 @@ export function RefundCard({ refund, hasOtherPlans, onEdit }: Props) {
           {t('refund.alreadySubmitted', { count: submittedBillCount })}
         </AppText>
       )}
-      <Column gap="lg">
-        {plan.expectedRefundCents === 0 && canEdit && (
-          <TextLink label={t('refund.enter')} onPress={onEdit} />
-        )}
-        {heldBillCount > 0 && (
-          <TextLink
-            label={t('refund.showHeldBills', { count: heldBillCount })}
-            onPress={() =>
-              navigation.navigate('BillList', { filter: refund.heldBillFilter })
-            }
-          />
-        )}
-      </Column>
+      {plan.expectedRefundCents === 0 && canEdit && (
+        <TextLink label={t('refund.enter')} onPress={onEdit} />
+      )}
+      {heldBillCount > 0 && (
+        <TextLink
+          label={t('refund.showHeldBills', { count: heldBillCount })}
+          onPress={() =>
+            navigation.navigate('BillList', { filter: refund.heldBillFilter })
+          }
+        />
+      )}
     </Card>
   );
 }

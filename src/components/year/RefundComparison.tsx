@@ -41,7 +41,7 @@ export function RefundComparison({ refund }: Props) {
         segments={[{ value: plan.expectedRefundCents, color: 'info' }]}
       />
       {heldShareRow}
-      {plan.insurerDeductibleCents > 0 && (
+      {heldBillCount > 0 && plan.insurerDeductibleCents > 0 && (
         <>
           <AmountRow
             label={t('refund.insurerDeductible')}

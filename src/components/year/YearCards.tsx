@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCanEdit } from '../../hooks/useAccess';
-import type { YearOverview } from '../../services/yearOverview';
+import type { RefundOverview, YearOverview } from '../../services/yearOverview';
 import { Button } from '../common/Button';
 import { StateMessage } from '../common/StateMessage';
 import { ChartColumnIcon, PencilIcon } from '../icons';
@@ -38,22 +38,23 @@ export function YearCards({ overview, onEditPlan }: Props) {
   }
 
   const hasPersonalPlans = overview.refunds.length > 1;
+  const visibleRefunds = hasPersonalPlans
+    ? overview.refunds.filter(isRefundPlanInUse)
+    : overview.refunds;
   const householdProfiles = overview.refunds[0]?.profiles ?? [];
   // In a household of one, the household's plan is already personal.
   const canAddPersonalPlan =
     canEdit && householdProfiles.length > (hasPersonalPlans ? 0 : 1);
   return (
     <>
-      {overview.refunds
-        .filter(refund => refund.profiles.length > 0)
-        .map(refund => (
-          <RefundCard
-            key={refund.plan.profileId ?? 'household'}
-            refund={refund}
-            hasOtherPlans={hasPersonalPlans}
-            onEdit={() => onEditPlan(refund.plan.profileId)}
-          />
-        ))}
+      {visibleRefunds.map(refund => (
+        <RefundCard
+          key={refund.plan.profileId ?? 'household'}
+          refund={refund}
+          hasOtherPlans={hasPersonalPlans}
+          onEdit={() => onEditPlan(refund.plan.profileId)}
+        />
+      ))}
       <DeductibleCard overview={overview} onEdit={() => onEditPlan(null)} />
       <CostsCard costs={overview.costs} billCount={overview.billCount} />
       {canAddPersonalPlan && (
@@ -64,4 +65,13 @@ export function YearCards({ overview, onEditPlan }: Props) {
       )}
     </>
   );
+}
+
+function isRefundPlanInUse({
+  plan,
+  profiles,
+  heldBillCount,
+}: RefundOverview): boolean {
+  const hasAmounts = plan.expectedRefundCents > 0 || heldBillCount > 0;
+  return plan.profileId !== null || (profiles.length > 0 && hasAmounts);
 }

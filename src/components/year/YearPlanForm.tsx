@@ -1,13 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { REFUND_DECISIONS } from '../../domain/records/yearPlan';
+import {
+  REFUND_DECISIONS,
+  type YearPlanInput,
+} from '../../domain/records/yearPlan';
 import { isReleasingHeldBills } from '../../domain/refund';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useForm } from '../../hooks/useForm';
 import type { YearPlanDetail } from '../../services/refundPlans';
-import { useSaveYearPlanMutation } from '../../store/api/yearEndpoints';
-import { Banner } from '../common/Banner';
+import {
+  useDeleteYearPlanMutation,
+  useSaveYearPlanMutation,
+} from '../../store/api/yearEndpoints';
 import { ListCard } from '../common/Card';
+import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { DeleteButton } from '../common/DeleteButton';
 import { OptionRow } from '../common/OptionRow';
 import { SectionHeader } from '../common/Section';
 import { FieldFrame } from '../forms/FieldFrame';
@@ -15,7 +23,6 @@ import { FormScreen } from '../forms/FormScreen';
 import { AmountField } from '../forms/NumberFields';
 import { SendIcon } from '../icons';
 import { createPlanFormValues, planFormSchema } from './planFormValues';
-import { RemovePlanButton } from './RemovePlanButton';
 
 interface Props {
   title: string;
@@ -26,32 +33,51 @@ export function YearPlanForm({ title, detail }: Props) {
   const { t } = useTranslation('year');
   const { plan, profile, isStored, heldBillCount } = detail;
   const [saveYearPlan] = useSaveYearPlanMutation();
+  const [deleteYearPlan] = useDeleteYearPlanMutation();
   const { isExiting, exitEditor } = useEditorExit();
+  const [unconfirmedPlan, setUnconfirmedPlan] = useState<YearPlanInput>();
+
+  async function savePlan(input: YearPlanInput) {
+    const { error } = await saveYearPlan(input);
+    if (!error) {
+      exitEditor(t('editor.saved'));
+    }
+  }
+
+  async function deletePlan(profileId: string) {
+    const { error } = await deleteYearPlan({ year: plan.year, profileId });
+    if (!error) {
+      exitEditor(t('personalPlan.deleted'));
+    }
+  }
+
   const form = useForm({
     initialValues: createPlanFormValues(plan),
     schema: planFormSchema,
     onSubmit: async input => {
-      const { error } = await saveYearPlan(input);
-      if (!error) {
-        exitEditor(t('editor.saved'));
+      if (
+        heldBillCount > 0 &&
+        isReleasingHeldBills(plan.refundDecision, input.refundDecision)
+      ) {
+        setUnconfirmedPlan(input);
+      } else {
+        await savePlan(input);
       }
     },
   });
-  const hasBillsToRelease =
-    heldBillCount > 0 &&
-    isReleasingHeldBills(plan.refundDecision, form.values.refundDecision);
 
   return (
     <FormScreen
       title={title}
       form={form}
       isExiting={isExiting}
-      summary={
-        hasBillsToRelease && (
-          <Banner
-            tone="info"
-            icon={SendIcon}
-            message={t('editor.release', { count: heldBillCount })}
+      actions={
+        profile &&
+        isStored && (
+          <DeleteButton
+            title={t('personalPlan.deleteTitle')}
+            message={t('personalPlan.deleteMessage', { name: profile.name })}
+            onDelete={() => void deletePlan(profile.id)}
           />
         )
       }
@@ -99,11 +125,15 @@ export function YearPlanForm({ title, detail }: Props) {
           </ListCard>
         </View>
       </FieldFrame>
-      {profile && isStored && (
-        <RemovePlanButton
-          year={plan.year}
-          profile={profile}
-          onRemoved={() => exitEditor(t('personalPlan.removed'))}
+      {unconfirmedPlan && (
+        <ConfirmationSheet
+          tone="info"
+          icon={SendIcon}
+          title={t('editor.release.title', { count: heldBillCount })}
+          message={t('editor.release.message')}
+          confirmLabel={t('editor.release.confirm')}
+          onConfirm={() => void savePlan(unconfirmedPlan)}
+          onClose={() => setUnconfirmedPlan(undefined)}
         />
       )}
     </FormScreen>

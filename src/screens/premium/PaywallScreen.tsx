@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { BackButton } from '../../components/common/ScreenHeader';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -11,39 +12,49 @@ import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import { useGetAccessQuery } from '../../store/api/accessEndpoints';
 import type { ScreenProps } from '../../types/navigation';
 
+/** Above this, a fixed footer would fill the screen, so the buttons scroll. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation('premium');
   const { data: access } = useGetAccessQuery();
   const isPremium = access?.isPremium ?? false;
+  const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
   // A purchase can complete in the background, with the user's action still to continue.
   useRetainedScreen(isPremium);
 
-  return (
-    <ScreenLayout
-      leading={<BackButton variant="close" />}
-      footerVariant="plain"
-      footer={
-        isPremium ? (
+  if (isPremium) {
+    return (
+      <ScreenLayout
+        leading={<BackButton variant="close" />}
+        footerVariant="plain"
+        footer={
           <Button
             label={t('unlocked.continue')}
             onPress={() => navigation.goBack()}
           />
-        ) : (
-          <PurchaseActions />
-        )
-      }
-    >
-      <ScrollContent>
-        {isPremium ? (
+        }
+      >
+        <ScrollContent>
           <StateMessage
             icon={BadgeCheckIcon}
             tone="success"
             title={t('unlocked.title')}
             message={t('unlocked.message')}
           />
-        ) : (
-          <PremiumOffer reason={route.params?.reason} />
-        )}
+        </ScrollContent>
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout
+      leading={<BackButton variant="close" />}
+      footerVariant="plain"
+      footer={hasFooter && <PurchaseActions />}
+    >
+      <ScrollContent>
+        <PremiumOffer reason={route.params?.reason} />
+        {!hasFooter && <PurchaseActions />}
       </ScrollContent>
     </ScreenLayout>
   );
