@@ -11,7 +11,7 @@ import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateMessage } from '../common/StateMessage';
 import { DiscardGuard } from '../forms/DiscardGuard';
-import { CircleCheckIcon, ShareIcon } from '../icons';
+import { CircleCheckIcon, ShareIcon, TriangleAlertIcon } from '../icons';
 import { BackupContents } from './BackupContents';
 import { MissingDocumentList } from './MissingDocumentList';
 
@@ -26,6 +26,7 @@ export function ExportShareStep({ backup, onDone }: Props) {
   const { showError } = useToast();
   const [isSharing, setIsSharing] = useState(false);
   const [hasShared, setHasShared] = useState(false);
+  const isComplete = backup.missingDocuments.length === 0;
 
   async function shareFile() {
     setIsSharing(true);
@@ -54,13 +55,14 @@ export function ExportShareStep({ backup, onDone }: Props) {
         </>
       }
     >
-      <ScrollContent>
+      <ScrollContent tabIndex={0}>
         <StateMessage
-          icon={CircleCheckIcon}
-          title={t('export.readyTitle')}
+          icon={isComplete ? CircleCheckIcon : TriangleAlertIcon}
+          tone={isComplete ? 'primary' : 'warning'}
+          title={t(isComplete ? 'export.readyTitle' : 'export.incompleteTitle')}
           message={t('export.readyMessage')}
         />
-        {backup.missingDocuments.length > 0 && (
+        {!isComplete && (
           <MissingDocumentList documents={backup.missingDocuments} />
         )}
         <BackupContents summary={backup.summary} />

@@ -56,7 +56,7 @@ export function ImportReviewStep({
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent tabIndex={0}>
         <BackupContents summary={backup.summary} />
         {missingDocumentCount > 0 && (
           <Banner

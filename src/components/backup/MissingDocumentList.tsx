@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/useLanguage';
 import type { MissingDocument } from '../../services/backup/exportBackup';
+import { joinDetails } from '../../utils/joinDetails';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
@@ -36,7 +37,10 @@ export function MissingDocumentList({ documents }: Props) {
               icon={FileXIcon}
               tone="warning"
               title={fileName}
-              subtitle={`${provider ?? t('export.notice')} · ${formatDate(ownerDate)}`}
+              subtitle={joinDetails([
+                provider ?? t('export.notice'),
+                formatDate(ownerDate),
+              ])}
             />
           ))}
         {documents.length > rowCount && (

@@ -79,9 +79,12 @@ export function useBackupImport(
       runStep(async () =>
         setStagedBackup(await stageBackup(platform, request, progress)),
       ),
-    restoreData(backup) {
-      consumedBackupRef.current = backup;
-      return runStep(() => onRestore(backup));
+    async restoreData(backup) {
+      // A second tap can arrive before `isBusy` has disabled the button.
+      if (consumedBackupRef.current !== backup) {
+        consumedBackupRef.current = backup;
+        await runStep(() => onRestore(backup));
+      }
     },
   };
 }

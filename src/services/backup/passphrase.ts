@@ -18,5 +18,5 @@ export const confirmedPassphraseSchema = z
   })
   .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
     path: ['confirmation'],
-    message: 'passphrase_mismatch',
+    error: 'passphrase_mismatch',
   });
