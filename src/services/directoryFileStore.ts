@@ -2,9 +2,7 @@ import type { FileStore, FileSystem } from '../types/files';
 
 export interface DirectoryFileStore extends FileStore {
   listNames(): Promise<string[]>;
-  /** Protects `name` from `removeUnreserved`. `put` reserves its name itself. */
-  reserveName(name: string): Promise<void>;
-  /** Skips a reserved `name`, whose record may not be committed yet. */
+  /** Skips a `name` that `put` has reserved: its record may not be committed yet. */
   removeUnreserved(name: string): Promise<void>;
 }
 
@@ -47,7 +45,6 @@ export function createDirectoryFileStore(
     },
     remove: name => fileSystem.removePath(getPath(name)),
     listNames: () => fileSystem.listDirectory(directoryPath),
-    reserveName,
     async removeUnreserved(name) {
       if (!reservedNames.has(name)) {
         const removal = fileSystem.removePath(getPath(name));

@@ -11,7 +11,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDocumentIntake } from '../../hooks/useDocumentIntake';
 import { useIntentHandler } from '../../hooks/useIntentHandler';
 import { useRetainedScreen } from '../../hooks/useRetainedScreen';
-import { useTheme } from '../../hooks/useTheme';
 import { ImportIndicator } from './ImportIndicator';
 import { IncomingFileSheet } from './IncomingFileSheet';
 
@@ -20,9 +19,8 @@ import { IncomingFileSheet } from './IncomingFileSheet';
  * navigator: iOS does not present the sheets of a covered screen.
  */
 export function IncomingFileHandler() {
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const requireFeature = usePremiumGuard();
+  const guardFeature = usePremiumGuard();
   const [documents, setDocuments] = useState<DocumentSummary[]>([]);
   const { startUrlImport, isBusy, intakeSheet } =
     useDocumentIntake(setDocuments);
@@ -36,7 +34,7 @@ export function IncomingFileHandler() {
 
   function handleChoice(ownerType: DocumentOwner['ownerType']) {
     if (ownerType === 'bill') {
-      requireFeature('add_bill', () => pushEditor('BillEditor'));
+      guardFeature('add_bill', () => pushEditor('BillEditor'));
     } else {
       pushEditor('NoticeEditor');
     }
@@ -56,13 +54,7 @@ export function IncomingFileHandler() {
   }
   return (
     intakeSheet ?? (
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.overlay,
-          { backgroundColor: colors.scrim },
-        ]}
-      >
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <ImportIndicator style={styles.indicator} />
       </View>
     )
@@ -76,6 +68,14 @@ function FileUrlListener({ onFileUrl }: { onFileUrl: (url: string) => void }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center' },
-  indicator: { padding: SPACING.xl },
+  // A file that a cloud app downloads slowly must not block this app.
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  indicator: {
+    padding: SPACING.xl,
+    boxShadow: '0 6px 18px rgba(0, 0, 0, 0.22)',
+  },
 });

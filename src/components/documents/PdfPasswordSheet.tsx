@@ -10,7 +10,6 @@ import type { ProtectedPdf } from '../../services/documents/importPdfFiles';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { PasswordField } from '../forms/PasswordField';
-import { FileLockIcon } from '../icons';
 
 interface Props {
   pdf: ProtectedPdf;
@@ -48,7 +47,6 @@ export function PdfPasswordSheet({ pdf, onClose }: Props) {
   return (
     <BottomSheet
       sheet={sheet}
-      icon={FileLockIcon}
       title={t('password.title')}
       message={t('password.message', { fileName: pdf.fileName })}
       actions={

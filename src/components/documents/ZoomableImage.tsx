@@ -8,6 +8,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { INK_COLOR } from '../../constants/colors';
 import { RADII, SPACING } from '../../constants/layout';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { IconButton } from '../common/IconButton';
@@ -136,7 +137,7 @@ export function ZoomableImage({
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden' },
+  viewport: { backgroundColor: INK_COLOR, overflow: 'hidden' },
   content: { flex: 1, padding: SPACING.sm },
   image: { flex: 1 },
   zoomButton: {

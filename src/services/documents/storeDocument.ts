@@ -32,20 +32,12 @@ export async function storeDraftDocument(
     keyHex: createKeyHex(cryptography),
     checksum: await calculateCrc32(bytes),
   };
-  await writeDocumentFile(context, file, bytes);
+  const ciphertext = await encryptBytes(
+    cryptography,
+    getDocumentCipherOptions(file),
+    bytes,
+  );
+  await context.documentStore.put(file.storedName, ciphertext);
   context.draftDocuments.set(file.id, file);
   return toDocumentSummary(file);
-}
-
-export async function writeDocumentFile(
-  { platform, documentStore }: ServiceContext,
-  file: Pick<DocumentFile, 'storedName' | 'keyHex'>,
-  plaintext: Uint8Array,
-): Promise<void> {
-  const ciphertext = await encryptBytes(
-    platform.cryptography,
-    getDocumentCipherOptions(file),
-    plaintext,
-  );
-  await documentStore.put(file.storedName, ciphertext);
 }

@@ -13,6 +13,7 @@ export async function sweepDocumentFiles(
   { platform, database }: ServiceContext,
   documentStore: DirectoryFileStore,
 ): Promise<void> {
+  // Lists before it queries: a backup import moves files in during its transaction.
   const storedNames = await documentStore.listNames();
   if (storedNames.length === 0) {
     return;
