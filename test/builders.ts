@@ -3,6 +3,7 @@ import {
   type BillWithItems,
   type EffectiveItem,
 } from '../src/domain/claim';
+import type { MatchedItem } from '../src/domain/noticeItems';
 import { mapPayers } from '../src/domain/payer';
 import {
   BILL_DEFAULTS,
@@ -97,5 +98,22 @@ export function buildBill({
         effectiveItems.filter(item => item.payer === payer),
       ),
     ),
+  };
+}
+
+/** An unsaved item that claims 100 € and reimburses 70 €. */
+export function buildMatchedItem(
+  bill: BillWithItems | null,
+  overrides: Partial<MatchedItem> = {},
+): MatchedItem {
+  return {
+    id: null,
+    bill,
+    billId: bill?.id ?? null,
+    carePart: null,
+    claimedCents: 10_000,
+    reimbursedCents: 7_000,
+    reason: '',
+    ...overrides,
   };
 }

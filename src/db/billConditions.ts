@@ -4,11 +4,7 @@ import { getYearRange, type DateRange } from '../domain/calendarDate';
 import { UNSETTLED_DISCREPANCIES } from '../domain/claim';
 import { PAYERS, type Payer } from '../domain/payer';
 import type { Profile } from '../domain/records/profile';
-import {
-  normalizeSearchText,
-  parseSearchTerms,
-  type SearchTerm,
-} from '../domain/searchText';
+import { normalizeSearchText, parseSearchTerms } from '../domain/searchText';
 import { getIds } from '../utils/collections';
 import { selectProfiles } from './profiles';
 import type { Database, Tables } from './schema';
@@ -116,15 +112,14 @@ function hasClaim(condition: Condition, payer?: Payer): Condition {
 
 /** Uses `instr`, because `like` would treat "%" and "_" as wildcards. */
 function matchesSearchTerm(
-  { text, amountCents }: SearchTerm,
+  term: string,
   profiles: readonly Profile[],
 ): Condition {
   const namedProfiles = profiles.filter(profile =>
-    normalizeSearchText(profile.name).includes(text),
+    normalizeSearchText(profile.name).includes(term),
   );
   return builder.or([
-    sql<SqlBool>`instr(bills.searchText, ${text}) > 0`,
+    sql<SqlBool>`instr(bills.searchText, ${term}) > 0`,
     builder('bills.profileId', 'in', getIds(namedProfiles)),
-    builder('bills.amountCents', 'in', amountCents ? [amountCents] : []),
   ]);
 }

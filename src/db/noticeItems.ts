@@ -1,6 +1,6 @@
 import type { EffectiveItem } from '../domain/claim';
 import type { NoticeItem } from '../domain/records/notice';
-import { IS_EFFECTIVE_NOTICE } from './notices';
+import { IS_EFFECTIVE_NOTICE, selectOriginalValue } from './notices';
 import type { Database } from './schema';
 import { selectValues } from './selectValues';
 
@@ -19,7 +19,10 @@ export function selectNoticeItems(
     .execute();
 }
 
-/** The items that count for `billIds`, oldest notice first on every device. */
+/**
+ * The items that count for `billIds`, oldest notice first on every device. A
+ * correction has the position of the notice that it replaces.
+ */
 export function selectEffectiveItems(
   database: Database,
   billIds: readonly string[],
@@ -40,8 +43,8 @@ export function selectEffectiveItems(
     .where('billId', 'in', selectValues(billIds))
     .where('noticeItems.deletedAt', 'is', null)
     .where(IS_EFFECTIVE_NOTICE)
-    .orderBy('noticeDate')
-    .orderBy('notices.createdAt')
+    .orderBy(selectOriginalValue('noticeDate'))
+    .orderBy(selectOriginalValue('createdAt'))
     .orderBy('noticeId')
     .orderBy('sortIndex')
     .execute();

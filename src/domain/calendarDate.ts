@@ -61,6 +61,12 @@ export function compareDates(left: CalendarDate, right: CalendarDate): number {
   return left < right ? -1 : 1;
 }
 
+export function getLatestDate(
+  dates: readonly CalendarDate[],
+): CalendarDate | undefined {
+  return [...dates].sort(compareDates).at(-1);
+}
+
 /** Returns `YYYY-MM`. */
 export function getMonth(date: CalendarDate): string {
   return date.slice(0, 7);

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import { getLatestDate, type CalendarDate } from './calendarDate';
 import { calculateShareCents, sumCents } from './money';
 import type { Payer } from './payer';
 import type { Bill, Submission } from './records/bill';
@@ -74,7 +74,7 @@ export interface EffectiveItem extends Pick<
 }
 
 export interface BillWithItems extends BillWithClaims {
-  /** The items of both payers, oldest notice first. */
+  /** Of both payers, oldest notice first. A correction sorts as its original. */
   items: EffectiveItem[];
 }
 
@@ -181,7 +181,7 @@ export function calculateClaim(
     discrepancy,
     shortfallCents,
     claimedDifferenceCents,
-    answeredDate: items.at(-1)?.noticeDate ?? null,
+    answeredDate: getLatestDate(items.map(item => item.noticeDate)) ?? null,
   };
 }
 

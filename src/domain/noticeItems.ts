@@ -1,10 +1,16 @@
-import { compareDates, getYear, type CalendarDate } from './calendarDate';
+import {
+  compareDates,
+  getLatestDate,
+  getYear,
+  type CalendarDate,
+} from './calendarDate';
 import {
   calculateShortfallCents,
   getWaitingStartDate,
   isSamePart,
   type BillWithClaims,
   type BillWithItems,
+  type EffectiveItem,
 } from './claim';
 import { sumCents } from './money';
 import type { Payer } from './payer';
@@ -129,7 +135,7 @@ export function getDefaultDeductibleYear(
   noticeDate: CalendarDate,
 ): number {
   const billDates = items.flatMap(item => item.bill?.billDate ?? []);
-  return getYear(billDates.sort(compareDates).at(-1) ?? noticeDate);
+  return getYear(getLatestDate(billDates) ?? noticeDate);
 }
 
 export function getPartCents(bill: Bill, carePart: CarePart | null): number {
@@ -146,18 +152,20 @@ function getExpectation(
   carePart: CarePart | null,
   notice: NoticeScope,
 ) {
-  const otherItems = bill.items.filter(
-    item =>
-      item.payer === notice.payer &&
-      item.noticeId !== notice.id &&
-      item.noticeId !== notice.replacesNoticeId &&
-      isSamePart(item.carePart, carePart),
+  const isOnOtherNotice = ({ noticeId }: EffectiveItem) =>
+    noticeId !== notice.id && noticeId !== notice.replacesNoticeId;
+  const items = bill.items.filter(
+    item => item.payer === notice.payer && isSamePart(item.carePart, carePart),
   );
+  const [firstItem] = items;
   const shareCents = getPartShareCents(bill, carePart, notice.payer);
-  const reimbursedCents = sumCents(otherItems, item => item.reimbursedCents);
+  const reimbursedCents = sumCents(
+    items.filter(isOnOtherNotice),
+    item => item.reimbursedCents,
+  );
   return {
     expectedCents: Math.max(0, shareCents - reimbursedCents),
-    isTopUp: otherItems.length > 0,
+    isTopUp: firstItem !== undefined && isOnOtherNotice(firstItem),
   };
 }
 

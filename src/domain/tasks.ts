@@ -179,13 +179,16 @@ function isUrgent(
   );
 }
 
+/** Urgent tasks come first, by date. The others follow by kind, then by date. */
 function compareUrgency(left: Task, right: Task): number {
-  return (
-    Number(right.isUrgent) - Number(left.isUrgent) ||
-    TASK_KINDS.indexOf(left.kind) - TASK_KINDS.indexOf(right.kind) ||
-    compareDates(
-      left.dueDate ?? left.startDate,
-      right.dueDate ?? right.startDate,
-    )
+  if (left.isUrgent !== right.isUrgent) {
+    return left.isUrgent ? -1 : 1;
+  }
+  const kindOrder =
+    TASK_KINDS.indexOf(left.kind) - TASK_KINDS.indexOf(right.kind);
+  const dateOrder = compareDates(
+    left.dueDate ?? left.startDate,
+    right.dueDate ?? right.startDate,
   );
+  return left.isUrgent ? dateOrder || kindOrder : kindOrder || dateOrder;
 }

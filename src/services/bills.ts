@@ -7,7 +7,12 @@ import {
   type Bill,
   type BillInput,
 } from '../domain/records/bill';
-import { parseInput, positiveCentsSchema } from '../domain/validation';
+import { reopenAfterBillEdit } from '../domain/settlements';
+import {
+  calendarDateSchema,
+  parseInput,
+  positiveCentsSchema,
+} from '../domain/validation';
 import { assertFeatureAvailable } from './access';
 import { buildAttachmentRecords } from './attachments';
 import type { ServiceContext } from './context';
@@ -39,7 +44,8 @@ export async function saveBill(
     const storedBill = request.billId
       ? await selectRecord(transaction, 'bills', billId)
       : undefined;
-    if (!storedBill) {
+    const isNewOrDeleted = storedBill?.deletedAt !== null;
+    if (isNewOrDeleted) {
       await assertFeatureAvailable(transaction, 'add_bill');
     }
     const profile = await selectRecord(
@@ -55,7 +61,7 @@ export async function saveBill(
     };
     const owner = { ownerType: 'bill', ownerId: billId } as const;
     return {
-      bills: [bill],
+      bills: [storedBill ? reopenAfterBillEdit(storedBill, bill) : bill],
       documents: await buildAttachmentRecords(
         context,
         transaction,
@@ -80,12 +86,13 @@ export function deleteBill(
 }
 
 /** A bill that is already paid keeps its date. */
-export function setPaidDate(
+export async function setPaidDate(
   context: ServiceContext,
-  { billIds, paidDate }: SetPaidDateRequest,
+  request: SetPaidDateRequest,
 ): Promise<void> {
-  return editRecords(context, async transaction => {
-    const bills = await selectRecords(transaction, 'bills', billIds);
+  const paidDate = parseInput(calendarDateSchema.nullable(), request.paidDate);
+  await editRecords(context, async transaction => {
+    const bills = await selectRecords(transaction, 'bills', request.billIds);
     return {
       bills: bills
         .filter(

@@ -44,6 +44,9 @@ export function editRecords(
         ),
       });
     }
+    if (ENTITIES.every(entity => changedRecords[entity]?.length === 0)) {
+      return;
+    }
     await storeRecords(transaction, changedRecords);
 
     if (deviceState.syncRole === 'owner') {

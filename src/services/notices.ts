@@ -3,8 +3,7 @@ import { selectCorrections } from '../db/notices';
 import { selectRecord, selectRecords } from '../db/records';
 import type { Database } from '../db/schema';
 import { AppError } from '../domain/errors';
-import type { Payer } from '../domain/payer';
-import { updateSubmission, type Bill } from '../domain/records/bill';
+import type { Bill } from '../domain/records/bill';
 import {
   getLinkedBillIds,
   noticeInputSchema,
@@ -12,6 +11,10 @@ import {
   type NoticeInput,
   type NoticeItem,
 } from '../domain/records/notice';
+import {
+  reopenAfterNoticeEdit,
+  type NoticeVersion,
+} from '../domain/settlements';
 import { parseInput } from '../domain/validation';
 import { buildAttachmentRecords } from './attachments';
 import type { ServiceContext } from './context';
@@ -24,7 +27,7 @@ interface SaveNoticeRequest {
   documentIds: string[];
 }
 
-/** Resolves the notice's id. */
+/** Resolves the notice's id. An edit cannot change which notice it replaces. */
 export async function saveNotice(
   context: ServiceContext,
   request: SaveNoticeRequest,
@@ -43,6 +46,7 @@ export async function saveNotice(
     const notice: Notice = {
       ...(storedNotice ?? metadata),
       ...fields,
+      replacesNoticeId: (storedNotice ?? fields).replacesNoticeId,
       deletedAt: null,
     };
     await assertSingleCorrection(transaction, notice);
@@ -63,12 +67,9 @@ export async function saveNotice(
       ({ id }) => !items.some(item => item.id === id),
     );
 
-    const knownItems = storedNotice?.payer === notice.payer ? storedItems : [];
-    const newItems = items.filter(
-      item =>
-        !knownItems.some(
-          ({ id, billId }) => id === item.id && billId === item.billId,
-        ),
+    const previousVersion = await selectVersion(
+      transaction,
+      request.noticeId ?? notice.replacesNoticeId,
     );
     const owner = { ownerType: 'notice', ownerId: noticeId } as const;
     return {
@@ -77,7 +78,10 @@ export async function saveNotice(
         ...items,
         ...removedItems.map(item => markDeleted(context, item)),
       ],
-      bills: await reopenDiscrepancies(transaction, newItems, notice.payer),
+      bills: await reopenDiscrepancies(transaction, noticeId, previousVersion, {
+        payer: notice.payer,
+        items,
+      }),
       documents: await buildAttachmentRecords(
         context,
         transaction,
@@ -102,7 +106,16 @@ export function deleteNotice(
       ...correction,
       replacesNoticeId: notice.replacesNoticeId,
     }));
-    return { notices: [markDeleted(context, notice), ...relinkedCorrections] };
+    const previousVersion = await selectVersion(transaction, noticeId);
+    return {
+      notices: [markDeleted(context, notice), ...relinkedCorrections],
+      bills: await reopenDiscrepancies(
+        transaction,
+        noticeId,
+        previousVersion,
+        null,
+      ),
+    };
   });
 }
 
@@ -123,18 +136,35 @@ async function assertSingleCorrection(
   }
 }
 
-/** A new item answers an objection and supersedes an acceptance. */
+async function selectVersion(
+  transaction: Database,
+  noticeId: string | null,
+): Promise<NoticeVersion> {
+  if (noticeId === null) {
+    return null;
+  }
+  const { payer } = await selectRecord(transaction, 'notices', noticeId);
+  return { payer, items: await selectNoticeItems(transaction, [noticeId]) };
+}
+
+/** Returns the bills of both versions. A replaced notice no longer affects any. */
 async function reopenDiscrepancies(
   transaction: Database,
-  newItems: readonly NoticeItem[],
-  payer: Payer,
+  noticeId: string,
+  previousVersion: NoticeVersion,
+  version: NoticeVersion,
 ): Promise<Bill[]> {
+  const corrections = await selectCorrections(transaction, [noticeId]);
+  if (corrections.length > 0) {
+    return [];
+  }
+  const items = [...(previousVersion?.items ?? []), ...(version?.items ?? [])];
   const bills = await selectRecords(
     transaction,
     'bills',
-    getLinkedBillIds(newItems),
+    getLinkedBillIds(items),
   );
   return bills.map(bill =>
-    updateSubmission(bill, payer, { acceptedDate: null, objectedDate: null }),
+    reopenAfterNoticeEdit(bill, previousVersion, version),
   );
 }

@@ -7,9 +7,10 @@ const STORAGE_KEY = 'preferences';
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
+// An unknown language or theme must not prevent the app from starting.
 const preferencesSchema = z.object({
-  language: z.enum(LANGUAGE_PREFERENCES).default('system'),
-  theme: z.enum(THEME_PREFERENCES).default('system'),
+  language: z.enum(LANGUAGE_PREFERENCES).catch('system'),
+  theme: z.enum(THEME_PREFERENCES).catch('system'),
   isLockEnabled: z.boolean().default(false),
 });
 

@@ -19,6 +19,7 @@ import {
   type ProfileInput,
   type Rates,
 } from '../domain/records/profile';
+import { reopenAfterBillEdit } from '../domain/settlements';
 import { parseInput } from '../domain/validation';
 import { assertFeatureAvailable } from './access';
 import type { ServiceContext } from './context';
@@ -110,7 +111,9 @@ export async function updateProfile(
           earlierRates: truncateRateHistory(storedProfile, ratesStart),
         },
       ],
-      bills: bills.map(bill => ({ ...bill, ...rates })),
+      bills: bills.map(bill =>
+        reopenAfterBillEdit(bill, { ...bill, ...rates }),
+      ),
     };
   });
 }

@@ -1,5 +1,6 @@
 import { replaceClaims } from '../db/claims';
 import { selectEffectiveItems, selectNoticeItems } from '../db/noticeItems';
+import { selectIdsWithCorrections } from '../db/notices';
 import { selectRecords, upsertRecords } from '../db/records';
 import type { Database } from '../db/schema';
 import { calculateClaim } from '../domain/claim';
@@ -67,13 +68,15 @@ async function listAffectedBillIds(
   const replacedNoticeIds = [...notices, ...storedNotices].flatMap(
     notice => notice.replacesNoticeId ?? [],
   );
+  // A notice's date also decides the position of its corrections.
+  const noticeIds = await selectIdsWithCorrections(transaction, [
+    ...getIds(notices),
+    ...replacedNoticeIds,
+  ]);
   const items = [
     ...noticeItems,
     ...(await selectRecords(transaction, 'noticeItems', getIds(noticeItems))),
-    ...(await selectNoticeItems(transaction, [
-      ...getIds(notices),
-      ...replacedNoticeIds,
-    ])),
+    ...(await selectNoticeItems(transaction, noticeIds)),
   ];
   return [...new Set([...getIds(bills), ...getLinkedBillIds(items)])];
 }

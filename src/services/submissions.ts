@@ -1,6 +1,6 @@
 import { selectBillsByIds } from '../db/bills';
 import { selectRecord, selectRecords } from '../db/records';
-import { compareDates, type CalendarDate } from '../domain/calendarDate';
+import { getLatestDate, type CalendarDate } from '../domain/calendarDate';
 import { isHeldBack, type BillWithClaims } from '../domain/claim';
 import { AppError } from '../domain/errors';
 import { mapPayers, type Payer } from '../domain/payer';
@@ -9,6 +9,7 @@ import {
   type Bill,
   type Submission,
 } from '../domain/records/bill';
+import { calendarDateSchema, parseInput } from '../domain/validation';
 import { getIds } from '../utils/collections';
 import type { ServiceContext } from './context';
 import { editRecords } from './editRecords';
@@ -66,16 +67,19 @@ export async function getSubmissionPreview(
         listSubmittableBills(bills, 'insurer', false),
       ),
     },
-    latestBillDate: billDates.sort(compareDates).at(-1),
+    latestBillDate: getLatestDate(billDates),
   };
 }
 
 /** Skips each bill that a payer has already received or does not cover. */
-export function markSubmitted(
+export async function markSubmitted(
   context: ServiceContext,
-  { billIds, payers, date, includesHeldBills }: MarkSubmittedRequest,
+  request: MarkSubmittedRequest,
 ): Promise<void> {
-  return editRecords(context, async transaction => {
+  const { billIds, payers, includesHeldBills } = request;
+  const date = parseInput(calendarDateSchema, request.date);
+
+  await editRecords(context, async transaction => {
     const bills = await selectBillsByIds(transaction, billIds);
     const submittableIds = mapPayers(
       payer =>
@@ -99,21 +103,20 @@ export function undoSubmission(
   return editSubmission(context, claim, { submittedDate: null });
 }
 
-export function setAcceptedDate(
+export async function setAcceptedDate(
   context: ServiceContext,
   { date, ...claim }: SetClaimDateRequest,
 ): Promise<void> {
-  return editSubmission(context, claim, { acceptedDate: date });
+  const acceptedDate = parseInput(calendarDateSchema.nullable(), date);
+  await editSubmission(context, claim, { acceptedDate });
 }
 
-export function setObjectedDate(
+export async function setObjectedDate(
   context: ServiceContext,
   { date, ...claim }: SetClaimDateRequest,
 ): Promise<void> {
-  return editSubmission(context, claim, {
-    objectedDate: date,
-    acceptedDate: null,
-  });
+  const objectedDate = parseInput(calendarDateSchema.nullable(), date);
+  await editSubmission(context, claim, { objectedDate, acceptedDate: null });
 }
 
 function editSubmission(
