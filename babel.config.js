@@ -1,9 +1,24 @@
+const convertDynamicImports = {
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // With the version, Babel imports its newer helpers instead of copying them into each module.
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      { enableBabelRuntime: require('@babel/runtime/package.json').version },
+    ],
+  ],
   // zod uses `export * as`, which the preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
-  env: {
-    // Jest runs CommonJS modules, in which `import()` is unavailable.
-    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
-  },
+  // Jest runs CommonJS modules, in which `import()` is unavailable.
+  env: { test: convertDynamicImports },
+  // Metro rejects the computed `import()` in Kysely's FileMigrationProvider.
+  overrides: [
+    {
+      test: filePath => Boolean(filePath?.includes('/kysely/')),
+      ...convertDynamicImports,
+    },
+  ],
 };
