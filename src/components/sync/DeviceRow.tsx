@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useFormats } from '../../hooks/useLanguage';
@@ -6,12 +6,10 @@ import { useServiceContext } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { removeDevice, type SyncDevice } from '../../services/sync/devices';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
-import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
-import { TextLink } from '../common/TextLink';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { SmartphoneIcon, TrashIcon, UnlinkIcon } from '../icons';
 import { ROLE_APPEARANCES } from './roleAppearances';
+import { RowAction } from './RowAction';
 import { RowSpinner } from './RowSpinner';
 
 interface Props {
@@ -23,7 +21,6 @@ export function DeviceRow({ device, onRemoved }: Props) {
   const { t } = useTranslation('sync');
   const { formatDate } = useFormats();
   const context = useServiceContext();
-  const isNarrow = useIsNarrow();
   const { showConfirmation, showError } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isRemoving, setIsRemoving] = useState(false);
@@ -41,28 +38,17 @@ export function DeviceRow({ device, onRemoved }: Props) {
     setIsRemoving(false);
   }
 
-  function renderRemovalControl(): ReactNode {
-    if (isRemoving) {
-      return <RowSpinner />;
-    }
-    const label = t('remove.label', { name });
-    const openSheet = () => setIsConfirming(true);
-    return isNarrow ? (
-      <IconButton
-        variant="plain"
-        icon={TrashIcon}
-        label={label}
-        onPress={openSheet}
-      />
-    ) : (
-      <TextLink
-        color="danger"
-        label={t('remove.action')}
-        accessibleLabel={label}
-        onPress={openSheet}
-      />
-    );
-  }
+  const removalControl = isRemoving ? (
+    <RowSpinner />
+  ) : (
+    <RowAction
+      icon={TrashIcon}
+      color="danger"
+      label={t('remove.action')}
+      accessibleLabel={t('remove.label', { name })}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
 
   return (
     <>
@@ -73,7 +59,7 @@ export function DeviceRow({ device, onRemoved }: Props) {
         subtitle={t(`devices.${device.role}`, {
           date: formatDate(toCalendarDate(device.joinedAt)),
         })}
-        trailing={device.isCurrentDevice ? undefined : renderRemovalControl()}
+        trailing={device.isCurrentDevice ? undefined : removalControl}
       />
       {isConfirming && (
         <ConfirmationSheet
@@ -81,7 +67,7 @@ export function DeviceRow({ device, onRemoved }: Props) {
           tone="danger"
           title={t('remove.title', { name })}
           message={t('remove.message')}
-          confirmLabel={t('remove.action')}
+          confirmLabel={t('remove.confirm')}
           onConfirm={() => void submitRemoval()}
           onClose={() => setIsConfirming(false)}
         />

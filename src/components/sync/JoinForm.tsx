@@ -88,6 +88,8 @@ export function JoinForm({ initialCode, onJoined }: Props) {
             label={t('join.code')}
             hint={t('join.codeHint')}
             multiline
+            // Selects the monospaced font, which distinguishes similar characters.
+            unit=""
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}

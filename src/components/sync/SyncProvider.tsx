@@ -8,6 +8,7 @@ import { SyncSchedulerContext } from '../../hooks/useSyncScheduler';
 import { useToast } from '../../hooks/useToast';
 import { createSyncScheduler } from '../../services/sync/syncScheduler';
 import { useGetAccessQuery } from '../../store/api/accessEndpoints';
+import { useGetSyncStatusQuery } from '../../store/api/syncEndpoints';
 
 /** Syncs at foreground and after edits, whichever screen is shown, and opens join links. */
 export function SyncProvider({ children }: PropsWithChildren) {
@@ -15,6 +16,7 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const navigation = useAppNavigation();
   const { showError } = useToast();
   const { data: access } = useGetAccessQuery();
+  const { data: status } = useGetSyncStatusQuery();
   const [scheduler] = useState(() => createSyncScheduler(context, showError));
 
   useForegroundEffect(() => void scheduler.requestSync());
@@ -29,7 +31,9 @@ export function SyncProvider({ children }: PropsWithChildren) {
 
   // A joined owner device shows its download, not the first run, until a profile arrives.
   const isAwaitingProfiles =
-    access?.syncRole === 'owner' && access.profileCount === 0;
+    access?.syncRole === 'owner' &&
+    access.profileCount === 0 &&
+    status?.lastSyncAt === null;
   useEffect(() => {
     if (isAwaitingProfiles) {
       navigation.navigate('SyncJoin');

@@ -5,7 +5,6 @@ import {
 } from '../../hooks/useSyncScheduler';
 import { useSyncTimeFormats } from '../../hooks/useSyncTimeFormats';
 import type { SyncStatus } from '../../services/sync/syncStatus';
-import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import {
   CloudCheckIcon,
@@ -14,6 +13,7 @@ import {
   CloudUploadIcon,
   RefreshCwIcon,
 } from '../icons';
+import { RowAction } from './RowAction';
 import { RowSpinner } from './RowSpinner';
 
 interface Props {
@@ -40,10 +40,10 @@ export function SyncStatusRow({
   }
 
   const syncButton = (
-    <IconButton
-      variant="plain"
+    <RowAction
       icon={RefreshCwIcon}
-      label={t('status.syncNow')}
+      label={t(pauseCause ? 'status.retry' : 'status.sync')}
+      accessibleLabel={t(pauseCause ? 'status.retrySync' : 'status.syncNow')}
       onPress={() => void requestSync()}
     />
   );

@@ -13,6 +13,9 @@ import {
 } from '../../syncDevices';
 import { listHouseholdDocuments } from '../serverData';
 import { EMULATOR_SERVER } from './emulatorServer';
+import { warmUpFunctions } from './warmUpFunctions';
+
+beforeAll(() => warmUpFunctions());
 
 /** Appends each string's base64 decoding, so that encoding alone hides nothing. */
 function expandBase64(json: string): Buffer {

@@ -18,9 +18,12 @@ import {
 import { rejectWithTimeout, runDuringNextPush } from '../../syncFaults';
 import { listHouseholdDocuments, setTimestamps } from '../serverData';
 import { EMULATOR_SERVER, getHouseholdId } from './emulatorServer';
+import { warmUpFunctions } from './warmUpFunctions';
 
 let owner: SyncTestDevice;
 let billId: string;
+
+beforeAll(() => warmUpFunctions());
 
 beforeEach(async () => {
   owner = await openOwner(EMULATOR_SERVER);
