@@ -8,6 +8,7 @@ describe('on the free tier with 10 bills', () => {
     const device = await openTestDevice();
     await addBills(device.context, 10);
     renderApp(device);
+    await screen.findByRole('button', { name: 'Bills' });
   });
 
   it('adding a bill opens the paywall', async () => {
