@@ -27,7 +27,6 @@ export function MissingDocumentsBanner({ entries }: Props) {
         tone="warning"
         icon={TriangleAlertIcon}
         message={t('withoutDocument.warning', {
-          count: entries.length,
           content: describeEntries(entries),
         })}
         action={{

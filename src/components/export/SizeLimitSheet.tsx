@@ -4,11 +4,10 @@ import {
   LIMIT_MEGABYTES_RANGE,
   limitMegabytesSchema,
 } from '../../domain/export/packageOptions';
-import type { FieldBinding } from '../../hooks/useForm';
 import { useSheet } from '../../hooks/useSheet';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { ChipField } from '../forms/ChipField';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { IntegerField } from '../forms/NumberFields';
 
 interface Props {
@@ -25,11 +24,6 @@ export function SizeLimitSheet({ initialMegabytes, onChange, onClose }: Props) {
   const [megabytes, setMegabytes] = useState<number | null>(initialMegabytes);
   const validation = limitMegabytesSchema.safeParse(megabytes);
   const rangeText = t('options.limitRange', LIMIT_MEGABYTES_RANGE);
-  const binding: FieldBinding<number | null> = {
-    name: 'limitMegabytes',
-    value: megabytes,
-    onChange: (_, value) => setMegabytes(value),
-  };
 
   function applyLimit() {
     if (validation.success) {
@@ -51,20 +45,23 @@ export function SizeLimitSheet({ initialMegabytes, onChange, onClose }: Props) {
         />
       }
     >
-      <ChipField
-        {...binding}
+      <SegmentedControl
         label={t('options.limitPresets')}
         options={PRESET_MEGABYTES.map(size => ({
           value: size,
           label: t('megabytes', { size }),
         }))}
+        value={megabytes}
+        onSelect={setMegabytes}
       />
       <IntegerField
-        {...binding}
+        name="limitMegabytes"
         label={t('options.limitField')}
         unit="MB"
         hint={rangeText}
         error={validation.success || megabytes === null ? undefined : rangeText}
+        value={megabytes}
+        onChange={(_, value) => setMegabytes(value)}
       />
     </BottomSheet>
   );

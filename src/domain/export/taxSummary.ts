@@ -66,8 +66,10 @@ export function summarizePerson(
     name,
     billRows: ownBills
       .map(toBillRow)
-      .sort((left, right) =>
-        compareDates(getSortDate(left), getSortDate(right)),
+      .sort(
+        (left, right) =>
+          compareDates(getSortDate(left), getSortDate(right)) ||
+          compareDates(left.billDate, right.billDate),
       ),
     withholdingRows: ownWithholdings.map(withholding => ({
       payer: withholding.payer,

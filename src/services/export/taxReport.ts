@@ -15,7 +15,7 @@ import {
   type ExportTexts,
 } from './exportTexts';
 
-const COLUMN_WEIGHTS = { date: 65, provider: 142, cost: 70 };
+const COLUMN_WEIGHTS = { date: 68, provider: 140, cost: 70 };
 
 export function buildTaxReport(
   texts: ExportTexts,
