@@ -1,8 +1,10 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useState } from 'react';
 import type { BillFilter } from '../domain/billFilter';
 import { useListBillIdsQuery } from '../store/api/billEndpoints';
 import { toggleItem } from '../utils/collections';
+import { useAppNavigation } from './useAppNavigation';
 
 export interface BillSelection {
   isSelecting: boolean;
@@ -18,6 +20,7 @@ export interface BillSelection {
 
 /** "Select all" includes the matching bills on pages that are not loaded yet. */
 export function useBillSelection(filter: BillFilter): BillSelection {
+  const navigation = useAppNavigation();
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
   const { data: matchingIds = [] } = useListBillIdsQuery(
     checkedIds ? filter : skipToken,
@@ -26,6 +29,15 @@ export function useBillSelection(filter: BillFilter): BillSelection {
     (billId: string) => setCheckedIds(ids => toggleItem(ids ?? [], billId)),
     [],
   );
+
+  // Going back ends the selection. The app lock's return to Home proceeds.
+  usePreventRemove(checkedIds !== null, ({ data: { action } }) => {
+    if (action.type === 'POP_TO_TOP') {
+      navigation.dispatch(action);
+    } else {
+      setCheckedIds(null);
+    }
+  });
 
   const checkedIdSet = new Set(checkedIds);
   const selectedIds = new Set(matchingIds.filter(id => checkedIdSet.has(id)));

@@ -19,7 +19,7 @@ export const IntentContext = createContext<IntentState>({
   updateIntents: () => undefined,
 });
 
-/** Calls `onIntent` once per intent, as soon as the app is unlocked. */
+/** Calls `onIntent` once per intent, as soon as the app is unlocked and no sheet is open. */
 export function useIntentHandler<Name extends keyof Intents>(
   name: Name,
   onIntent: (intent: NonNullable<Intents[Name]>) => void,
@@ -29,13 +29,17 @@ export function useIntentHandler<Name extends keyof Intents>(
   const isAccessible = useStoreSelector(
     ({ session }) => !session.isLocked && !session.isInBackground,
   );
+  // A sheet would cover the handler's screen, and iOS presents no second modal.
+  const isSheetOpen = useStoreSelector(
+    ({ session }) => session.openSheetCount > 0,
+  );
   const handleIntent = useEffectEvent(onIntent);
   const intent = intents[name];
 
   useEffect(() => {
-    if (intent !== undefined && isAccessible) {
+    if (intent !== undefined && isAccessible && !isSheetOpen) {
       updateIntents({ [name]: undefined });
       handleIntent(intent);
     }
-  }, [intent, isAccessible, name, updateIntents]);
+  }, [intent, isAccessible, isSheetOpen, name, updateIntents]);
 }

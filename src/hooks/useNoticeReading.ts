@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   convertItemsToPayer,
   type FormItem,
@@ -14,27 +15,39 @@ import { usePdfReading } from './usePdfReading';
 
 const SCALAR_FIELDS = ['payer', 'noticeDate', 'totalPaidCents'] as const;
 
-/**
- * Fills a new notice from the first imported PDF that has values. Typed values
- * stay. Returns whether a PDF has filled anything.
- */
-export function useNoticeReading(form: Form<NoticeFormValues>): boolean {
-  const [hasReadValues, setHasReadValues] = useState(false);
-  const { id, payer, documents } = form.values;
+export interface NoticeReading {
+  hasReadValues: boolean;
+  /** "Read from the document" while the field still holds the value that was read. */
+  getHint: (
+    field: 'noticeDate' | 'totalPaidCents' | 'withholdings',
+  ) => string | undefined;
+}
+
+/** Fills a new notice from the first imported PDF that has values. Typed values stay. */
+export function useNoticeReading(form: Form<NoticeFormValues>): NoticeReading {
+  const { t } = useTranslation();
+  const [filledValues, setFilledValues] = useState<Partial<NoticeFormValues>>(
+    {},
+  );
+  const hasReadValues = Object.keys(filledValues).length > 0;
+  const { id, payer, replacesNoticeId, documents } = form.values;
+
+  function isFillable(field: keyof NoticeFormValues): boolean {
+    // A correction keeps the payer of the notice that it replaces.
+    const isFixed = field === 'payer' && replacesNoticeId !== null;
+    return !isFixed && !form.hasUserEdited(field);
+  }
 
   function collectChanges(
     readValues: ReadNoticeValues,
   ): Partial<NoticeFormValues> {
     const fields = SCALAR_FIELDS.filter(
-      field => readValues[field] !== null && !form.hasUserEdited(field),
+      field => readValues[field] !== null && isFillable(field),
     );
     const changes: Partial<NoticeFormValues> = Object.fromEntries(
       fields.map(field => [field, readValues[field]]),
     );
-    if (
-      readValues.withholdings.length > 0 &&
-      !form.hasUserEdited('withholdings')
-    ) {
+    if (readValues.withholdings.length > 0 && isFillable('withholdings')) {
       changes.withholdings = readValues.withholdings;
     }
     if (readValues.items.length > 0 || changes.payer) {
@@ -52,14 +65,21 @@ export function useNoticeReading(form: Form<NoticeFormValues>): boolean {
     storedDocuments: [],
     readValues: readNoticeValues,
     onRead: readValues => {
-      const changes = collectChanges(readValues);
-      if (!hasReadValues && Object.keys(changes).length > 0) {
+      if (!hasReadValues) {
+        const changes = collectChanges(readValues);
         form.updateValues(changes);
-        setHasReadValues(true);
+        setFilledValues(changes);
       }
     },
   });
-  return hasReadValues;
+
+  return {
+    hasReadValues,
+    getHint: field =>
+      filledValues[field] === form.values[field]
+        ? t('readFromDocument')
+        : undefined,
+  };
 }
 
 /** For each bill, typed items win over read ones, and read ones over proposed ones. */

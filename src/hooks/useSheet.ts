@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing, Keyboard } from 'react-native';
+import { changeOpenSheetCount } from '../store/slices/sessionSlice';
+import { useStoreDispatch } from './useStore';
 
 const TRANSITION = {
   duration: 180,
@@ -19,6 +21,7 @@ export interface Sheet {
 
 /** Controls a `BottomSheet` that opens on mount. `onClose` must unmount it. */
 export function useSheet(onClose: () => void): Sheet {
+  const dispatch = useStoreDispatch();
   const [visibility] = useState(() => new Animated.Value(0));
   const [isPresented, setIsPresented] = useState(true);
   const isClosingRef = useRef(false);
@@ -27,6 +30,13 @@ export function useSheet(onClose: () => void): Sheet {
     Keyboard.dismiss();
     Animated.timing(visibility, { ...TRANSITION, toValue: 1 }).start();
   }, [visibility]);
+
+  useEffect(() => {
+    dispatch(changeOpenSheetCount(1));
+    return () => {
+      dispatch(changeOpenSheetCount(-1));
+    };
+  }, [dispatch]);
 
   function closeSheet(afterClose?: () => void) {
     if (isClosingRef.current) {

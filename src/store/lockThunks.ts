@@ -1,3 +1,4 @@
+import { AppError } from '../domain/errors';
 import { hasLockTimeoutElapsed } from '../domain/lock';
 import type { AuthenticationResult, Unsubscribe } from '../types/device';
 import type { StoreThunk } from './createAppStore';
@@ -34,12 +35,12 @@ export function observeLifecycle(): StoreThunk<Unsubscribe> {
 export function unlockApp(
   promptMessage: string,
 ): StoreThunk<Promise<AuthenticationResult>> {
-  return async (dispatch, _, runtime) => {
-    const result =
-      await runtime.platform.authenticator.authenticateUser(promptMessage);
+  return async (dispatch, getState, { platform }) => {
+    const result = await platform.authenticator.authenticateUser(promptMessage);
     if (result === 'success' || result === 'no_passcode') {
       dispatch(setLocked(false));
-      if (!runtime.serviceContext) {
+      // After a failed start, opening again would abort the recovery's backup import.
+      if (getState().session.startup.status === 'loading') {
         await dispatch(openDatabase());
       }
     }
@@ -57,6 +58,9 @@ export function setLockEnabled(
 ): StoreThunk<Promise<void>> {
   return async (dispatch, _, { platform }) => {
     const result = await platform.authenticator.authenticateUser(promptMessage);
+    if (result === 'failed') {
+      throw new AppError('unexpected', 'authenticateUser returned "failed"');
+    }
     if (result === 'success' || (result === 'no_passcode' && !isLockEnabled)) {
       await dispatch(updatePreferences({ isLockEnabled }));
     }

@@ -5,6 +5,7 @@ import { createGiroCodePayload, getTransferCents } from '../../domain/payment';
 import type { Bill } from '../../domain/records/bill';
 import { positiveCentsSchema } from '../../domain/validation';
 import { useCanEdit } from '../../hooks/useAccess';
+import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import { useSheet } from '../../hooks/useSheet';
 import { useSetTransferAmountMutation } from '../../store/api/billEndpoints';
 import { AmountRow } from '../common/AmountRow';
@@ -36,11 +37,11 @@ export function TransferSheet({ bill, onMarkPaid, onClose }: Props) {
   );
   const transferCents = positiveCentsSchema.safeParse(enteredCents).data;
 
+  const isAmountChanged = enteredCents !== getTransferCents(bill);
+  useRetainedScreen(isAmountChanged);
+
   const sheet = useSheet(() => {
-    if (
-      transferCents !== undefined &&
-      transferCents !== getTransferCents(bill)
-    ) {
+    if (isAmountChanged && transferCents !== undefined) {
       void setTransferAmount({ billId: bill.id, transferCents });
     }
     onClose();
@@ -55,6 +56,7 @@ export function TransferSheet({ bill, onMarkPaid, onClose }: Props) {
   return (
     <BottomSheet
       sheet={sheet}
+      hasUnsavedInput={transferCents === undefined}
       title={t('payment.transferTitle')}
       actions={
         canEdit && (
@@ -72,7 +74,11 @@ export function TransferSheet({ bill, onMarkPaid, onClose }: Props) {
           value={enteredCents}
           error={
             transferCents === undefined
-              ? t('validation:amount_invalid')
+              ? t(
+                  enteredCents === 0
+                    ? 'validation:amount_zero'
+                    : 'validation:amount_invalid',
+                )
               : undefined
           }
           onChange={(_, cents) => setEnteredCents(cents)}

@@ -62,6 +62,7 @@ export function ProviderField({ form, reading }: Props) {
               key={suggestion.provider}
               label={suggestion.provider}
               trailingIcon={HistoryIcon}
+              isTruncated
               onPress={() => applySuggestion(suggestion)}
             />
           ))}

@@ -16,7 +16,12 @@ import { Card } from '../common/Card';
 import { Row } from '../common/Flex';
 import { ListRow } from '../common/ListRow';
 import { Touchable } from '../common/Touchable';
-import { SquareCheckIcon, SquareIcon, TriangleAlertIcon } from '../icons';
+import {
+  CheckIcon,
+  SquareCheckIcon,
+  SquareIcon,
+  TriangleAlertIcon,
+} from '../icons';
 import { CATEGORY_ICONS, STATUS_APPEARANCE } from '../icons/appearance';
 
 interface Props {
@@ -84,15 +89,14 @@ function DiscrepancyBadge({ claim }: { claim: Claim }) {
   if (claim.discrepancy === 'none') {
     return null;
   }
+  if (claim.discrepancy === 'accepted') {
+    return <Badge tone="neutral" icon={CheckIcon} label={t('accepted')} />;
+  }
   const label =
     claim.shortfallCents > 0
-      ? formatAmount(claim.shortfallCents)
+      ? t('shortfall', { amount: formatAmount(claim.shortfallCents) })
       : t('filter.hasDiscrepancy');
-  return claim.discrepancy === 'accepted' ? (
-    <Badge tone="neutral" label={t('accepted', { label })} />
-  ) : (
-    <Badge tone="danger" icon={TriangleAlertIcon} label={label} />
-  );
+  return <Badge tone="danger" icon={TriangleAlertIcon} label={label} />;
 }
 
 const styles = StyleSheet.create({

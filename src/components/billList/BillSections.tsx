@@ -1,9 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { BillFilter } from '../../domain/billFilter';
 import { getMonth } from '../../domain/calendarDate';
+import type { BillWithClaims } from '../../domain/claim';
 import { useCanEdit } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { BillSelection } from '../../hooks/useBillSelection';
@@ -29,6 +30,13 @@ interface Props {
   onClearFilter: () => void;
 }
 
+interface MonthSection {
+  /** `YYYY-MM`. */
+  key: string;
+  data: BillWithClaims[];
+  totalCents: number;
+}
+
 /** The matching bills by month, loaded a page at a time. */
 export function BillSections({ filter, selection, onClearFilter }: Props) {
   const { t } = useTranslation('billList');
@@ -46,6 +54,11 @@ export function BillSections({ filter, selection, onClearFilter }: Props) {
   );
   const { isSelecting, selectedIds, toggleBill } = selection;
 
+  const listRef = useRef<SectionList<BillWithClaims, MonthSection>>(null);
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [filter]);
+
   const noResults = (
     <StateMessage
       icon={SearchXIcon}
@@ -62,6 +75,7 @@ export function BillSections({ filter, selection, onClearFilter }: Props) {
 
   return (
     <SectionList
+      ref={listRef}
       {...useScrollProps({ bottomClearance: FLOATING_BUTTON_CLEARANCE })}
       sections={sections}
       stickySectionHeadersEnabled={false}
@@ -94,7 +108,7 @@ export function BillSections({ filter, selection, onClearFilter }: Props) {
   );
 }
 
-function groupByMonth(pages: readonly BillPage[]) {
+function groupByMonth(pages: readonly BillPage[]): MonthSection[] {
   const centsByMonth = new Map(
     pages.flatMap(page => Object.entries(page.centsByMonth)),
   );

@@ -51,6 +51,7 @@ export function ActiveFilterChip({ label, onPress }: LabeledAction) {
   return (
     <Chip
       isSelected
+      isTruncated
       label={label}
       accessibleLabel={t('actions.clear', { label })}
       trailingIcon={XIcon}

@@ -16,6 +16,7 @@ import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Column } from '../common/Flex';
 import { OptionRow } from '../common/OptionRow';
+import { QueryState, type PendingQuery } from '../common/QueryState';
 import { SwitchRow } from '../common/SwitchRow';
 import { DateField } from '../forms/DateField';
 import { CheckCheckIcon, PauseIcon } from '../icons';
@@ -39,7 +40,30 @@ export function SubmitSheet(props: Props) {
   if (!preview && previewQuery.data) {
     setPreview(previewQuery.data);
   }
-  return preview && <SubmitForm {...props} preview={preview} />;
+  if (preview) {
+    return <SubmitForm {...props} preview={preview} />;
+  }
+  return (
+    previewQuery.isError && (
+      <PreviewFailure query={previewQuery} onClose={props.onClose} />
+    )
+  );
+}
+
+function PreviewFailure({
+  query,
+  onClose,
+}: {
+  query: PendingQuery;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation('billList');
+  const sheet = useSheet(onClose);
+  return (
+    <BottomSheet sheet={sheet} title={t('submit.action')}>
+      <QueryState queries={[query]} />
+    </BottomSheet>
+  );
 }
 
 function SubmitForm({

@@ -47,7 +47,7 @@ export function Banner({
             {message}
           </AppText>
         ) : null}
-        {action && <TextLink {...action} color={foreground} />}
+        {action && <TextLink {...action} color={foreground} isUnderlined />}
       </Column>
       {onDismiss && (
         <IconButton

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -12,16 +12,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '../../constants/colors';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../constants/layout';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import type { Sheet } from '../../hooks/useSheet';
 import { useIsLocked } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { FieldRegistryContext } from '../forms/fieldRegistry';
 import { XIcon, type IconComponent } from '../icons';
 import { AppText } from './AppText';
+import { DiscardQuestion } from './DiscardQuestion';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
-import { Toast } from './Toast';
+import { ToastOverlay } from './Toast';
 
 export interface SheetHeading {
   title: string;
@@ -38,6 +40,8 @@ interface Props extends SheetHeading {
   actions?: ReactNode;
   /** Keeps the height constant while the content changes, as during a search. */
   isFullHeight?: boolean;
+  /** Asks before a dismissal, and keeps the sheet open across the app lock. */
+  hasUnsavedInput?: boolean;
 }
 
 const SLIDE_DISTANCE = 80;
@@ -51,6 +55,7 @@ export function BottomSheet({
   children,
   actions,
   isFullHeight,
+  hasUnsavedInput = false,
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -61,7 +66,25 @@ export function BottomSheet({
     inputRange: [0, 1],
     outputRange: [useReducedMotion() ? 0 : SLIDE_DISTANCE, 0],
   });
-  const dismissSheet = () => sheet.closeSheet();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useRetainedScreen(hasUnsavedInput);
+
+  function dismissSheet() {
+    if (hasUnsavedInput) {
+      setIsConfirmingDiscard(true);
+    } else {
+      sheet.closeSheet();
+    }
+  }
+
+  const footer = isConfirmingDiscard ? (
+    <DiscardQuestion
+      onDiscard={sheet.closeSheet}
+      onCancel={() => setIsConfirmingDiscard(false)}
+    />
+  ) : (
+    actions
+  );
 
   return (
     <Modal
@@ -130,15 +153,15 @@ export function BottomSheet({
                 {children}
               </FieldRegistryContext>
             </ScrollView>
-            {actions && (
+            {footer && (
               <Column gap="sm" style={styles.actions}>
-                {actions}
+                {footer}
               </Column>
             )}
           </Animated.View>
         </KeyboardAvoidingView>
       </Animated.View>
-      <Toast />
+      <ToastOverlay />
     </Modal>
   );
 }

@@ -23,6 +23,8 @@ type Variant =
 
 interface Props {
   label: string;
+  /** Replaces `label` for a screen reader. */
+  accessibleLabel?: string;
   onPress: () => void;
   variant?: Variant;
   icon?: IconComponent;
@@ -45,6 +47,7 @@ const VARIANT_COLORS: Record<Variant, { text: ColorName; fill?: ColorName }> = {
 
 export function Button({
   label,
+  accessibleLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -59,7 +62,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

@@ -13,6 +13,8 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   trailingIcon?: IconComponent;
+  /** Limits a long label to one line, narrower than any phone. */
+  isTruncated?: boolean;
   /** Replaces `label` for a screen reader. */
   accessibleLabel?: string;
 }
@@ -23,6 +25,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   trailingIcon,
+  isTruncated,
   accessibleLabel = label,
 }: Props) {
   const { colors } = useTheme();
@@ -34,7 +37,7 @@ export function Chip({
       aria-label={accessibleLabel}
       aria-checked={isChoice ? isSelected : undefined}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, isTruncated && styles.truncated]}
     >
       <Row
         gap="xs"
@@ -46,7 +49,11 @@ export function Chip({
         {isChoice && isSelected && (
           <Icon icon={CheckIcon} color={color} size={16} />
         )}
-        <AppText variant="smallLabel" color={color}>
+        <AppText
+          variant="smallLabel"
+          color={color}
+          numberOfLines={isTruncated ? 1 : undefined}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}
@@ -57,6 +64,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   touchTarget: { maxWidth: '100%', paddingVertical: 3 },
+  truncated: { maxWidth: 240 },
   chip: {
     minHeight: 38,
     paddingHorizontal: 13,

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { FieldRegistryContext } from '../forms/fieldRegistry';
 import { ChevronDownIcon, ChevronUpIcon } from '../icons';
 import { Column } from './Flex';
 import { Icon } from './Icon';
@@ -15,9 +16,15 @@ interface Props extends ListRowContent {
 
 /** A row of a `ListCard` that expands to show `children`. */
 export function Disclosure({ hasError, children, ...content }: Props) {
+  const fields = use(FieldRegistryContext);
   const [isExpanded, setIsExpanded] = useState(false);
   if (hasError && !isExpanded) {
     setIsExpanded(true);
+  }
+  // Collapsed fields stay mounted, because only they hold invalid text.
+  const [isMounted, setIsMounted] = useState(false);
+  if (isExpanded && !isMounted) {
+    setIsMounted(true);
   }
 
   return (
@@ -36,9 +43,11 @@ export function Disclosure({ hasError, children, ...content }: Props) {
           }
         />
       </Touchable>
-      {isExpanded && (
-        <Column gap="md" style={styles.content}>
-          {children}
+      {isMounted && (
+        <Column gap="md" style={isExpanded ? styles.content : styles.hidden}>
+          <FieldRegistryContext value={isExpanded ? fields : null}>
+            {children}
+          </FieldRegistryContext>
         </Column>
       )}
     </View>
@@ -47,4 +56,5 @@ export function Disclosure({ hasError, children, ...content }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
+  hidden: { display: 'none' },
 });

@@ -5,15 +5,21 @@ import { PlusIcon } from '../icons';
 import { Button } from './Button';
 import type { LabeledAction } from './TextLink';
 
+interface Props extends LabeledAction {
+  /** Includes the verb that the plus icon stands for. */
+  accessibleLabel: string;
+}
+
 /** The space that a list keeps free at its end for the button. */
 export const FLOATING_BUTTON_CLEARANCE = MIN_HEIGHTS.button + SPACING.xl;
 
-export function FloatingButton({ label, onPress }: LabeledAction) {
+export function FloatingButton({ label, accessibleLabel, onPress }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <Button
       icon={PlusIcon}
       label={label}
+      accessibleLabel={accessibleLabel}
       onPress={onPress}
       style={[
         styles.button,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { ChevronLeftIcon, XIcon } from '../icons';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
@@ -21,18 +22,21 @@ export function ScreenHeader({
   leading = <BackButton />,
   actions,
 }: ScreenHeaderProps) {
+  const isNarrow = useIsNarrow();
   if (leading === null) {
     return null;
   }
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap={isNarrow ? 'sm' : 'md'} style={styles.header}>
       {leading}
       <Column isFlexible>
         {title !== undefined && (
           <AppText
             role="heading"
             variant="title"
-            numberOfLines={2}
+            // A single word shrinks instead of breaking.
+            numberOfLines={title.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
           >
             {title}

@@ -11,6 +11,8 @@ export interface LabeledAction {
 
 interface Props extends LabeledAction {
   color?: ColorName;
+  /** For a link beside text of the same colour. */
+  isUnderlined?: boolean;
   /** Replaces `label` for a screen reader. */
   accessibleLabel?: string;
 }
@@ -20,6 +22,7 @@ export function TextLink({
   label,
   onPress,
   color = 'primary',
+  isUnderlined,
   accessibleLabel = label,
 }: Props) {
   return (
@@ -28,7 +31,11 @@ export function TextLink({
       onPress={onPress}
       style={styles.link}
     >
-      <AppText variant="smallLabel" color={color}>
+      <AppText
+        variant="smallLabel"
+        color={color}
+        style={isUnderlined && styles.underlined}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -42,4 +49,5 @@ const styles = StyleSheet.create({
     margin: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
+  underlined: { textDecorationLine: 'underline' },
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import {
 } from '../../constants/layout';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
-import { hideToast, type ToastContent } from '../../store/slices/toastSlice';
+import { hideToast } from '../../store/slices/toastSlice';
 import { CircleCheckIcon, TriangleAlertIcon } from '../icons';
 import { AppText } from './AppText';
 import { Row } from './Flex';
@@ -18,31 +18,44 @@ import { Icon } from './Icon';
 
 const CONFIRMATION_DURATION_MS = 2_500;
 const ERROR_DURATION_MS = 8_000;
+const FOOTER_CLEARANCE = 92;
 
+/** Announces the current toast, shows it and hides it after its duration. */
 export function Toast() {
-  const content = useStoreSelector(state => state.toast.content);
-  return content && <ToastMessage content={content} />;
-}
-
-function ToastMessage({ content }: { content: ToastContent }) {
-  const { t } = useTranslation('errors');
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const dispatch = useStoreDispatch();
-  const isError = 'errorCode' in content;
-  const message = isError ? t(content.errorCode) : content.confirmation;
+  const toast = useCurrentToast();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => dispatch(hideToast()),
-      isError ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS,
+      toast.isError ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [content, dispatch, isError, message]);
+  }, [dispatch, toast]);
+
+  return <ToastOverlay />;
+}
+
+/** A modal covers the root's `Toast`, so it draws this copy. */
+export function ToastOverlay() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const toast = useCurrentToast();
+  if (!toast) {
+    return null;
+  }
+  const { message, isError } = toast;
+  // An error stays clear of the keyboard, a confirmation of the header and footer.
+  const position = isError
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: insets.bottom + FOOTER_CLEARANCE };
 
   return (
-    <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.overlay, position]}>
       <Row
         accessible
         role="alert"
@@ -61,6 +74,19 @@ function ToastMessage({ content }: { content: ToastContent }) {
       </Row>
     </View>
   );
+}
+
+function useCurrentToast(): { message: string; isError: boolean } | null {
+  const { t } = useTranslation('errors');
+  const content = useStoreSelector(state => state.toast.content);
+  return useMemo(() => {
+    if (!content) {
+      return null;
+    }
+    return 'errorCode' in content
+      ? { message: t(content.errorCode), isError: true }
+      : { message: content.confirmation, isError: false };
+  }, [content, t]);
 }
 
 const styles = StyleSheet.create({

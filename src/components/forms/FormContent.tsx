@@ -21,13 +21,14 @@ interface Props {
   children: ReactNode;
 }
 
-/** The scrolling body of a form. After a submit, it scrolls to the first error. */
+/** The scrolling body of a form. Scrolls to the first error, and keeps the focused field above the keyboard. */
 export function FormContent({
   form: { isSubmitting, submitCount },
   children,
 }: Props) {
   const [fields] = useState(() => new Set<RegisteredField>());
   const scrollViewRef = useRef<ScrollView>(null);
+  const viewportRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
 
@@ -50,15 +51,44 @@ export function FormContent({
     }
   }, [fields, isMotionReduced, isSubmitting, submitCount]);
 
+  /** The keyboard shrinks the viewport only after the field has received the focus. */
+  async function revealFocusedField() {
+    const focusedField = [...fields].find(field =>
+      field.inputRef?.current?.isFocused(),
+    );
+    if (!focusedField) {
+      return;
+    }
+    const [field, viewport, content] = await Promise.all([
+      measureView(focusedField.frameRef.current),
+      measureView(viewportRef.current),
+      measureView(contentRef.current),
+    ]);
+    const fieldBottom = field.y + field.height + SPACING.lg;
+    if (fieldBottom > viewport.y + viewport.height) {
+      scrollViewRef.current?.scrollTo({
+        y: fieldBottom - content.y - viewport.height,
+        animated: !isMotionReduced,
+      });
+    }
+  }
+
   return (
-    <ScrollContent ref={scrollViewRef}>
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        <FieldRegistryContext value={fields}>{children}</FieldRegistryContext>
-      </View>
-    </ScrollContent>
+    <View
+      ref={viewportRef}
+      onLayout={() => void revealFocusedField()}
+      style={styles.viewport}
+    >
+      <ScrollContent ref={scrollViewRef}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <FieldRegistryContext value={fields}>{children}</FieldRegistryContext>
+        </View>
+      </ScrollContent>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   content: { gap: SPACING.md },
 });

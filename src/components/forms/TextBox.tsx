@@ -42,6 +42,8 @@ export function TextBox({
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
+        // A multiline input then grows, and iOS scrolls the form to its cursor.
+        scrollEnabled={inputProps.multiline ? false : undefined}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[

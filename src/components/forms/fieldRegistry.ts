@@ -7,9 +7,10 @@ export interface RegisteredField {
   error?: string;
 }
 
-interface Position {
+interface Bounds {
   x: number;
   y: number;
+  height: number;
 }
 
 /** The mounted fields of one form, for moving the focus and finding errors. */
@@ -17,10 +18,10 @@ export const FieldRegistryContext = createContext<Set<RegisteredField> | null>(
   null,
 );
 
-/** Resolves `fields` with their window positions, in reading order. */
+/** Resolves `fields` with their bounds in the window, in reading order. */
 export async function measureFields(
   fields: Iterable<RegisteredField>,
-): Promise<(RegisteredField & Position)[]> {
+): Promise<(RegisteredField & Bounds)[]> {
   const measuredFields = await Promise.all(
     [...fields].map(async field => ({
       ...field,
@@ -32,12 +33,12 @@ export async function measureFields(
   );
 }
 
-export function measureView(view: View | null): Promise<Position> {
+export function measureView(view: View | null): Promise<Bounds> {
   return new Promise(resolve => {
     if (view) {
-      view.measureInWindow((x, y) => resolve({ x, y }));
+      view.measureInWindow((x, y, _, height) => resolve({ x, y, height }));
     } else {
-      resolve({ x: 0, y: 0 });
+      resolve({ x: 0, y: 0, height: 0 });
     }
   });
 }

@@ -76,6 +76,7 @@ export function HeroCard({
             isCompact
             icon={PlusIcon}
             label={t('addNotice')}
+            accessibleLabel={t('addNoticeLabel')}
             onPress={() => navigation.navigate('NoticeEditor')}
             style={styles.action}
           />

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/layout';
+import { MIN_HEIGHTS, SPACING } from '../../constants/layout';
 import { getYearRange } from '../../domain/calendarDate';
 import type { ClaimTotals } from '../../domain/claim';
 import type { Payer } from '../../domain/payer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useLanguage';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Flex';
@@ -26,6 +27,10 @@ export function PayerCard({ payer, year, totals }: Props) {
   const { t } = useTranslation(['home', 'common']);
   const { formatAmount } = useFormats();
   const navigation = useAppNavigation();
+  const dividerStyle = {
+    borderTopWidth: 1,
+    borderColor: useTheme().colors.divider,
+  };
   const appearance = PAYER_APPEARANCE[payer];
   const payerName = t(`common:payer.${payer}`);
 
@@ -58,8 +63,12 @@ export function PayerCard({ payer, year, totals }: Props) {
           segments={[{ value: totals.reimbursedCents, color: appearance.tone }]}
         />
       </Touchable>
-      {ROW_TOTALS.map(name => (
-        <Touchable key={name} {...getTotalProps(name)} style={styles.totalRow}>
+      {ROW_TOTALS.map((name, rowIndex) => (
+        <Touchable
+          key={name}
+          {...getTotalProps(name)}
+          style={[styles.totalRow, rowIndex > 0 && dividerStyle]}
+        >
           <AppText variant="caption">{t(`common:total.${name}`)}</AppText>
           <AppText variant="smallAmount">{formatAmount(totals[name])}</AppText>
         </Touchable>
@@ -69,8 +78,8 @@ export function PayerCard({ payer, year, totals }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, padding: 0, paddingBottom: SPACING.sm },
-  summary: { gap: SPACING.sm, padding: 14, paddingBottom: SPACING.xs },
+  card: { flexGrow: 1, gap: 0, padding: 0 },
+  summary: { gap: SPACING.sm, padding: 14, paddingBottom: 0 },
   totalRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -78,7 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
-    minHeight: 32,
-    paddingHorizontal: 14,
+    minHeight: MIN_HEIGHTS.touchTarget,
+    marginHorizontal: 14,
   },
 });

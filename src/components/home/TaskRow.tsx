@@ -5,6 +5,7 @@ import type { Task, TaskKind } from '../../domain/tasks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useStore';
+import { joinDetails } from '../../utils/joinDetails';
 import { ListRow } from '../common/ListRow';
 import {
   BanknoteIcon,
@@ -49,15 +50,18 @@ export function TaskRow({ task }: Props) {
     });
   }
 
+  const details = joinDetails([
+    payer && t(`common:payer.${payer}`),
+    describeTiming(),
+  ]);
+
   return (
     <ListRow
       icon={TASK_ICONS[kind]}
       tone={task.isUrgent ? 'danger' : 'warning'}
-      title={t(`tasks.action.${kind}`, {
-        payer: t(`common:payer.${payer ?? 'benefits'}`),
-      })}
-      subtitle={[bill.provider, describeTiming()].filter(Boolean).join('\n')}
-      amount={formatAmount(task.amountCents)}
+      title={t(`tasks.action.${kind}`)}
+      subtitle={`${bill.provider}\n${details}`}
+      amount={task.amountCents > 0 ? formatAmount(task.amountCents) : undefined}
       onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
     />
   );

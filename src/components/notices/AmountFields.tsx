@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getYear } from '../../domain/calendarDate';
 import { getDefaultDeductibleYear } from '../../domain/noticeItems';
 import type { Form } from '../../hooks/useForm';
+import type { NoticeReading } from '../../hooks/useNoticeReading';
 import type { Option } from '../../types/option';
 import { AppText } from '../common/AppText';
 import { EqualColumns } from '../common/EqualColumns';
@@ -14,20 +15,25 @@ import { EMPTY_WITHHOLDING, type NoticeFormValues } from './noticeFormValues';
 
 interface Props {
   form: Form<NoticeFormValues>;
+  reading: NoticeReading;
 }
 
 const MAX_WITHHOLDING_COUNT = 2;
 const SELECTABLE_YEAR_COUNT = 5;
 
 /** The total paid, and what was withheld for the deductible of one or two years. */
-export function AmountFields({ form }: Props) {
+export function AmountFields({ form, reading }: Props) {
   const { t } = useTranslation('notices');
   const [isYearRequested, setIsYearRequested] = useState(false);
   const { payer, withholdings, items, noticeDate } = form.values;
   const [firstWithholding = EMPTY_WITHHOLDING] = withholdings;
   const defaultYear = getDefaultDeductibleYear(items, noticeDate);
   const totalField = (
-    <AmountField label={t('totalPaid')} {...form.bindField('totalPaidCents')} />
+    <AmountField
+      label={t('totalPaid')}
+      hint={reading.getHint('totalPaidCents')}
+      {...form.bindField('totalPaidCents')}
+    />
   );
 
   if (!isYearRequested && withholdings.length === 1) {
@@ -37,6 +43,7 @@ export function AmountFields({ form }: Props) {
           {totalField}
           <AmountField
             label={t(`withheld.${payer}`)}
+            hint={reading.getHint('withholdings')}
             {...form.bindPath(
               'withholdings.0.amountCents',
               firstWithholding.amountCents,
@@ -70,7 +77,8 @@ export function AmountFields({ form }: Props) {
         return (
           <EqualColumns key={index}>
             <AmountField
-              label={t(`withheld.${payer}`)}
+              label={t('withheld.forYear', { year: yearField.value })}
+              hint={reading.getHint('withholdings')}
               {...form.bindPath(
                 `withholdings.${index}.amountCents`,
                 amountCents,

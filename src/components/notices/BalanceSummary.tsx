@@ -11,10 +11,17 @@ interface Props {
   balance: NoticeBalance;
   /** `false` until the user has entered the total paid. */
   hasTotal?: boolean;
+  /** Shows only the result, to leave room for a field above the keyboard. */
+  isCompact?: boolean;
 }
 
 /** The check that items minus the withheld amount equal the total paid. */
-export function BalanceSummary({ payer, balance, hasTotal = true }: Props) {
+export function BalanceSummary({
+  payer,
+  balance,
+  hasTotal = true,
+  isCompact,
+}: Props) {
   const { t } = useTranslation('notices');
   const { itemsCents, withheldCents, payableCents, differenceCents } = balance;
   const result =
@@ -36,8 +43,8 @@ export function BalanceSummary({ payer, balance, hasTotal = true }: Props) {
 
   return (
     <Column>
-      <AmountRow label={t('items')} cents={itemsCents} />
-      {withheldCents > 0 && (
+      {!isCompact && <AmountRow label={t('items')} cents={itemsCents} />}
+      {!isCompact && withheldCents > 0 && (
         <AmountRow label={t(`deductible.${payer}`)} cents={-withheldCents} />
       )}
       {hasTotal && (

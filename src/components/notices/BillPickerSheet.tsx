@@ -15,6 +15,7 @@ import { QueryState } from '../common/QueryState';
 import { StateMessage } from '../common/StateMessage';
 import { SearchBox } from '../forms/SearchBox';
 import { SearchXIcon } from '../icons';
+import { CATEGORY_ICONS } from '../icons/appearance';
 
 interface Props {
   payer: Payer;
@@ -57,12 +58,12 @@ export function BillPickerSheet({
         {bills?.map(bill => (
           <ListRow
             key={bill.id}
+            icon={CATEGORY_ICONS[bill.category]}
             title={bill.provider}
-            subtitle={joinDetails([
-              bill.profileName,
-              formatDate(bill.billDate),
+            subtitle={[
+              joinDetails([bill.profileName, formatDate(bill.billDate)]),
               t(`common:status.${getDisplayStatus(bill, payer)}`),
-            ])}
+            ].join('\n')}
             amount={formatAmount(bill.amountCents)}
             onPress={() => sheet.closeSheet(() => onPick(bill))}
           />

@@ -57,7 +57,7 @@ export function GrossProposalSheet({
           <ListRow
             key={index}
             title={grossItem.bill?.provider ?? ''}
-            subtitle={t('gross.insteadOf', {
+            subtitle={t('gross.entered', {
               amount: formatAmount(typedCents),
             })}
             amount={formatAmount(grossItem.reimbursedCents)}

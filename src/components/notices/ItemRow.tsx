@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import {
-  assessItem,
-  type MatchedItem,
-  type NoticeScope,
-} from '../../domain/noticeItems';
+import { assessItem, type NoticeScope } from '../../domain/noticeItems';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormats } from '../../hooks/useLanguage';
 import { joinDetails } from '../../utils/joinDetails';
@@ -15,9 +11,10 @@ import { Column } from '../common/Flex';
 import { Touchable } from '../common/Touchable';
 import { CheckIcon, TriangleAlertIcon, UnlinkIcon } from '../icons';
 import type { Appearance } from '../icons/appearance';
+import type { FormItem } from './noticeFormValues';
 
 interface Props {
-  item: MatchedItem;
+  item: FormItem;
   notice: NoticeScope;
   /** A replaced notice's items no longer count, so they get no badge. */
   isReplaced?: boolean;
@@ -32,6 +29,7 @@ export function ItemRow({ item, notice, isReplaced, onPress }: Props) {
   const remarks = joinDetails([
     carePart && t(`common:carePart.${carePart}`),
     item.reason,
+    item.source === 'document' ? t('common:readFromDocument') : null,
   ]);
 
   const row = (

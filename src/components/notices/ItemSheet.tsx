@@ -58,17 +58,19 @@ export function ItemSheet({
   const assessment = assessItem({ ...item, carePart }, notice);
 
   function changeBill() {
-    sheet.closeSheet(() =>
-      onChangeBill({
-        ...item,
-        ...noticeItemInputSchema.safeParse(form.values).data,
-      }),
-    );
+    const { data: input } = noticeItemInputSchema.safeParse(form.values);
+    if (input) {
+      sheet.closeSheet(() => onChangeBill({ ...item, ...input }));
+    } else {
+      // Submitting invalid values only reveals their errors.
+      form.submitForm();
+    }
   }
 
   return (
     <BottomSheet
       sheet={sheet}
+      hasUnsavedInput={form.isDirty}
       title={bill?.provider ?? t('item.unlinked')}
       message={
         bill

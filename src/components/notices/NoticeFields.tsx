@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PAYERS, type Payer } from '../../domain/payer';
 import type { Form } from '../../hooks/useForm';
+import type { NoticeReading } from '../../hooks/useNoticeReading';
 import { useToday } from '../../hooks/useStore';
 import { useListProfilesQuery } from '../../store/api/profileEndpoints';
 import { Banner } from '../common/Banner';
@@ -17,9 +18,10 @@ import { convertItemsToPayer, type NoticeFormValues } from './noticeFormValues';
 
 interface Props {
   form: Form<NoticeFormValues>;
+  reading: NoticeReading;
 }
 
-export function NoticeFields({ form }: Props) {
+export function NoticeFields({ form, reading }: Props) {
   const { t } = useTranslation(['notices', 'common']);
   const today = useToday();
   const { data: profiles = [] } = useListProfilesQuery();
@@ -53,6 +55,7 @@ export function NoticeFields({ form }: Props) {
       <EqualColumns>
         <DateField
           label={t('date')}
+          hint={reading.getHint('noticeDate')}
           maximumDate={today}
           {...form.bindField('noticeDate')}
         />
@@ -69,7 +72,7 @@ export function NoticeFields({ form }: Props) {
           onSelect={value => form.setValue('profileId', value)}
         />
       </EqualColumns>
-      <AmountFields form={form} />
+      <AmountFields form={form} reading={reading} />
       <ItemsField
         id={id}
         payer={payer}

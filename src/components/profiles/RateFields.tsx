@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { exceedsFullCoverage, getDefaultInsurerRate } from '../../domain/rates';
+import { ratesSchema } from '../../domain/records/profile';
 import { rateSchema } from '../../domain/validation';
 import type { FieldBinding } from '../../hooks/useForm';
 import { Banner } from '../common/Banner';
@@ -14,10 +15,10 @@ interface Props {
 
 export function RateFields({ benefitRate, insurerRate }: Props) {
   const { t } = useTranslation('profiles');
-  const rates = {
-    benefitRate: benefitRate.value ?? 0,
-    insurerRate: insurerRate.value ?? 0,
-  };
+  const { data: validRates } = ratesSchema.safeParse({
+    benefitRate: benefitRate.value,
+    insurerRate: insurerRate.value,
+  });
 
   /** The insurer's rate follows until the user has set it to something else. */
   function changeBenefitRate(name: string, rate: number | null) {
@@ -42,7 +43,7 @@ export function RateFields({ benefitRate, insurerRate }: Props) {
         />
         <IntegerField label={t('insurerRate')} unit="%" {...insurerRate} />
       </EqualColumns>
-      {exceedsFullCoverage(rates) && (
+      {validRates && exceedsFullCoverage(validRates) && (
         <Banner
           tone="warning"
           icon={TriangleAlertIcon}

@@ -18,9 +18,8 @@ export function LockGuard({ children }: PropsWithChildren) {
         style={[styles.content, isLocked && styles.hidden]}
       >
         {children}
-        <Toast />
       </View>
-      {isLocked && <LockScreen />}
+      {isLocked ? <LockScreen /> : <Toast />}
     </>
   );
 }

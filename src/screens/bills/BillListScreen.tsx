@@ -111,7 +111,11 @@ export function BillListScreen({ route }: ScreenProps<'BillList'>) {
         onClearFilter={() => setFilter({})}
       />
       {canEdit && !selection.isSelecting && (
-        <FloatingButton label={t('add')} onPress={enterBill} />
+        <FloatingButton
+          label={t('addShort')}
+          accessibleLabel={t('add')}
+          onPress={enterBill}
+        />
       )}
     </ScreenLayout>
   );

@@ -14,6 +14,7 @@ import { SettingsIcon } from '../../components/icons';
 import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import { getYear } from '../../domain/calendarDate';
 import { PAYERS } from '../../domain/payer';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToday } from '../../hooks/useStore';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import {
@@ -25,6 +26,7 @@ import type { ScreenProps } from '../../types/navigation';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation(['common', 'settings']);
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const summaryQuery = useGetHomeSummaryQuery(getYear(today));
   const tasksQuery = useListActiveTasksQuery(today);
   const refreshControl = useSyncRefreshControl();
@@ -47,6 +49,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         {summary && tasksQuery.data ? (
           <>
             <HeroCard summary={summary} />
+            {/* Stacked payer cards would push the shortcuts off the screen. */}
+            {isNarrow && <Shortcuts />}
             <EqualColumns>
               {PAYERS.map(payer => (
                 <PayerCard
@@ -57,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
                 />
               ))}
             </EqualColumns>
-            <Shortcuts />
+            {!isNarrow && <Shortcuts />}
             <BackupHint />
             <TaskSummary tasks={tasksQuery.data} />
           </>

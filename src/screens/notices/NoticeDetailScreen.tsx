@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/common/Section';
 import { FilePenIcon, InfoIcon, PencilIcon } from '../../components/icons';
 import { ItemRow } from '../../components/notices/ItemRow';
 import { NoticeSummaryCard } from '../../components/notices/NoticeSummaryCard';
+import type { MatchedItem } from '../../domain/noticeItems';
 import { useCanEdit } from '../../hooks/useAccess';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useFormats } from '../../hooks/useLanguage';
@@ -40,6 +41,18 @@ export function NoticeDetailScreen({
   }
   const { correction, replacesNoticeId, items } = notice;
 
+  function openEditor() {
+    navigation.navigate('NoticeEditor', { noticeId });
+  }
+
+  /** An item opens its bill. An unlinked one opens the editor, which can link it. */
+  function getItemAction({ bill }: MatchedItem): (() => void) | undefined {
+    if (bill) {
+      return () => navigation.navigate('BillDetail', { billId: bill.id });
+    }
+    return canEdit && !correction ? openEditor : undefined;
+  }
+
   async function handleDelete() {
     const { error } = await deleteNotice(noticeId);
     if (!error) {
@@ -57,9 +70,7 @@ export function NoticeDetailScreen({
               <IconButton
                 icon={PencilIcon}
                 label={t('common:actions.edit')}
-                onPress={() =>
-                  navigation.navigate('NoticeEditor', { noticeId })
-                }
+                onPress={openEditor}
               />
             )}
             <DeleteButton
@@ -71,7 +82,7 @@ export function NoticeDetailScreen({
         )
       }
     >
-      <ScrollContent>
+      <ScrollContent key={noticeId}>
         {correction && (
           <Banner
             tone="warning"
@@ -92,17 +103,13 @@ export function NoticeDetailScreen({
           {items.length === 0 && (
             <ListRow icon={InfoIcon} tone="neutral" title={t('noItems')} />
           )}
-          {items.map(({ bill, ...item }) => (
+          {items.map(item => (
             <ItemRow
               key={item.id}
-              item={{ ...item, bill }}
+              item={item}
               notice={notice}
               isReplaced={correction !== null}
-              onPress={
-                bill
-                  ? () => navigation.navigate('BillDetail', { billId: bill.id })
-                  : undefined
-              }
+              onPress={getItemAction(item)}
             />
           ))}
         </ListCard>

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,7 @@ import type { MatchedItem } from '../../domain/noticeItems';
 import { centsSchema } from '../../domain/validation';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useForm } from '../../hooks/useForm';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNoticeReading } from '../../hooks/useNoticeReading';
 import { useToday } from '../../hooks/useStore';
 import { useGetBillDetailQuery } from '../../store/api/billEndpoints';
@@ -78,6 +80,7 @@ export function NoticeEditorScreen({ route }: ScreenProps<'NoticeEditor'>) {
 
 function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
   const { t } = useTranslation(['notices', 'common']);
+  const isNarrow = useIsNarrow();
   const { isExiting, exitEditor } = useEditorExit();
   const [saveNotice, { isLoading: isSaving }] = useSaveNoticeMutation();
   const [isAttaching, setIsAttaching] = useState(
@@ -85,19 +88,28 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
   );
   const [grossItems, setGrossItems] = useState<MatchedItem[] | null>(null);
 
+  const isNewCorrection =
+    initialValues.id === null && initialValues.replacesNoticeId !== null;
+
   async function saveValues(values: NoticeFormValues) {
     const input = {
       ...values,
       withholdings: resolveWithholdings(values),
       totalPaidCents: values.totalPaidCents ?? 0,
     };
-    const { error } = await saveNotice({
+    const { data: noticeId } = await saveNotice({
       noticeId: values.id,
       input,
       documentIds: getIds(values.documents),
     });
-    if (!error) {
-      exitEditor(t('saved'));
+    if (noticeId) {
+      // Going back from a new correction would show the amounts that it replaced.
+      exitEditor(
+        t('saved'),
+        isNewCorrection
+          ? StackActions.popTo('NoticeDetail', { noticeId })
+          : undefined,
+      );
     }
   }
 
@@ -120,8 +132,10 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
       }
     },
   });
-  const hasReadValues = useNoticeReading(form);
+  const reading = useNoticeReading(form);
   const { id, payer, items, documents } = form.values;
+  const titleKey =
+    id === null ? (`newTitle.${payer}` as const) : (`name.${payer}` as const);
   const totalPaidCents = centsSchema.safeParse(form.values.totalPaidCents).data;
   const balance = calculateNoticeBalance(
     {
@@ -136,7 +150,7 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
       form={{ ...form, isSubmitting: form.isSubmitting || isSaving }}
       isExiting={isExiting}
       hasUnsavedInput={id === null && documents.length > 0}
-      title={t(id === null ? `newTitle.${payer}` : `name.${payer}`)}
+      title={isNewCorrection ? t('correction.title') : t(titleKey)}
       actions={
         !isAttaching && (
           <IconButton
@@ -151,6 +165,7 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
           <BalanceSummary
             payer={payer}
             balance={balance}
+            isCompact={isNarrow}
             hasTotal={totalPaidCents !== undefined}
           />
         )
@@ -162,14 +177,14 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
           updateValues={form.updateValues}
         />
       )}
-      {hasReadValues && (
+      {reading.hasReadValues && (
         <Banner
           tone="primary"
           icon={SparklesIcon}
           message={t('common:reviewReadValues')}
         />
       )}
-      <NoticeFields form={form} />
+      <NoticeFields form={form} reading={reading} />
       {grossItems && (
         <GrossProposalSheet
           items={items}

@@ -72,7 +72,11 @@ export function NoticeListScreen({ navigation }: ScreenProps<'NoticeList'>) {
         }
       />
       {canEdit && notices.length > 0 && (
-        <FloatingButton label={t('add')} onPress={openEditor} />
+        <FloatingButton
+          label={t('addShort')}
+          accessibleLabel={t('add')}
+          onPress={openEditor}
+        />
       )}
     </ScreenLayout>
   );

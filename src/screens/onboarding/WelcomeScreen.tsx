@@ -21,32 +21,7 @@ const PROMISES = [
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['onboarding', 'common']);
   return (
-    <ScreenLayout
-      leading={null}
-      footerVariant="plain"
-      footer={
-        <>
-          <Button
-            label={t('start')}
-            onPress={() => navigation.navigate('FirstProfile')}
-          />
-          <Row gap="xs" isWrapping style={styles.alternatives}>
-            <Button
-              variant="text"
-              isCompact
-              label={t('importBackup')}
-              onPress={() => navigation.navigate('BackupImport')}
-            />
-            <Button
-              variant="text"
-              isCompact
-              label={t('joinFamily')}
-              onPress={() => navigation.navigate('SyncJoin')}
-            />
-          </Row>
-        </>
-      }
-    >
+    <ScreenLayout leading={null}>
       <ScrollContent>
         <Column style={styles.content}>
           <Logo size={68} />
@@ -69,6 +44,27 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               <AppText variant="secondary">{t('common:disclaimer')}</AppText>
             </Card>
           </Column>
+        </Column>
+        {/* Not a footer, which would cover the disclaimer on a small phone. */}
+        <Column gap="sm">
+          <Button
+            label={t('start')}
+            onPress={() => navigation.navigate('FirstProfile')}
+          />
+          <Row gap="xs" isWrapping style={styles.alternatives}>
+            <Button
+              variant="text"
+              isCompact
+              label={t('importBackup')}
+              onPress={() => navigation.navigate('BackupImport')}
+            />
+            <Button
+              variant="text"
+              isCompact
+              label={t('joinFamily')}
+              onPress={() => navigation.navigate('SyncJoin')}
+            />
+          </Row>
         </Column>
       </ScrollContent>
     </ScreenLayout>

@@ -54,6 +54,8 @@ function ProfileEditor({ initialValues, profile }: EditorProps) {
   const [createProfile] = useCreateProfileMutation();
   const [updateProfile] = useUpdateProfileMutation();
   const [deleteProfile] = useDeleteProfileMutation();
+  // `profile` also becomes `undefined` after its deletion, while the screen slides out.
+  const [isNew] = useState(profile === undefined);
   const [inputWithNewRates, setInputWithNewRates] = useState<ProfileInput>();
 
   async function saveProfile(input: ProfileInput, ratesStart: RatesStart) {
@@ -88,7 +90,7 @@ function ProfileEditor({ initialValues, profile }: EditorProps) {
     <FormScreen
       form={form}
       isExiting={isExiting}
-      title={t(profile ? 'editTitle' : 'newTitle')}
+      title={t(isNew ? 'newTitle' : 'editTitle')}
       actions={
         profile && (
           <DeleteProfileButton

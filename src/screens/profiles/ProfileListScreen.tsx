@@ -42,7 +42,8 @@ export function ProfileListScreen({ navigation }: ScreenProps<'ProfileList'>) {
       </ScrollContent>
       {canEdit && (
         <FloatingButton
-          label={t('add')}
+          label={t('addShort')}
+          accessibleLabel={t('add')}
           onPress={() =>
             guardFeature('add_profile', () =>
               navigation.navigate('ProfileEditor'),

@@ -7,12 +7,14 @@ import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Flex';
 import { Logo } from '../../components/common/Logo';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import {
   FingerprintPatternIcon,
   ScanFaceIcon,
   TriangleAlertIcon,
 } from '../../components/icons';
 import { SPACING } from '../../constants/layout';
+import { useBackButtonExit } from '../../hooks/useBackButtonExit';
 import { useBiometryType } from '../../hooks/useBiometryType';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
@@ -21,18 +23,24 @@ import { unlockApp } from '../../store/lockThunks';
 export function LockScreen() {
   const { t } = useTranslation('lock');
   const dispatch = useStoreDispatch();
-  const { showConfirmation, showError } = useToast();
+  const { showConfirmation } = useToast();
   const biometryType = useBiometryType() ?? 'generic';
   const [hasFailed, setHasFailed] = useState(false);
 
   function requestUnlock() {
-    dispatch(unlockApp(t('prompt'))).then(result => {
-      setHasFailed(result === 'failed');
-      if (result === 'no_passcode') {
-        showConfirmation(t('disabled'));
-      }
-    }, showError);
+    dispatch(unlockApp(t('prompt'))).then(
+      result => {
+        setHasFailed(result === 'failed');
+        if (result === 'no_passcode') {
+          showConfirmation(t('disabled'));
+        }
+      },
+      () => setHasFailed(true),
+    );
   }
+
+  // The hidden navigator would otherwise handle the button.
+  useBackButtonExit();
 
   const requestInitialUnlock = useEffectEvent(requestUnlock);
   useEffect(() => {
@@ -63,23 +71,26 @@ export function LockScreen() {
         </>
       }
     >
-      <Column gap="xl" isFlexible style={styles.content}>
-        <Logo size={88} />
-        <Column gap="md">
-          <AppText role="heading" variant="title" isCentered>
-            {t('title')}
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {t(`hint.${biometryType}`)}
-          </AppText>
+      <ScrollContent>
+        <Column gap="xl" style={styles.content}>
+          <Logo size={88} />
+          <Column gap="md">
+            <AppText role="heading" variant="title" isCentered>
+              {t('title')}
+            </AppText>
+            <AppText color="textSecondary" isCentered>
+              {t(`hint.${biometryType}`)}
+            </AppText>
+          </Column>
         </Column>
-      </Column>
+      </ScrollContent>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xl,

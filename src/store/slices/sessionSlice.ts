@@ -13,6 +13,7 @@ interface SessionState {
   today: CalendarDate;
   /** While above 0, unlocking returns to the current screen instead of Home. */
   retainCount: number;
+  openSheetCount: number;
 }
 
 const initialState: SessionState = {
@@ -21,6 +22,7 @@ const initialState: SessionState = {
   isInBackground: false,
   today: '',
   retainCount: 0,
+  openSheetCount: 0,
 };
 
 export const sessionSlice = createSlice({
@@ -39,6 +41,9 @@ export const sessionSlice = createSlice({
     changeRetainCount(state, action: PayloadAction<1 | -1>) {
       state.retainCount += action.payload;
     },
+    changeOpenSheetCount(state, action: PayloadAction<1 | -1>) {
+      state.openSheetCount += action.payload;
+    },
     setInBackground(state, action: PayloadAction<boolean>) {
       state.isInBackground = action.payload;
     },
@@ -50,5 +55,6 @@ export const {
   setLocked,
   setToday,
   changeRetainCount,
+  changeOpenSheetCount,
   setInBackground,
 } = sessionSlice.actions;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ErrorCode } from '../../domain/errors';
 
-export type ToastContent = { confirmation: string } | { errorCode: ErrorCode };
+type ToastContent = { confirmation: string } | { errorCode: ErrorCode };
 
 const initialState: { content: ToastContent | null } = { content: null };
 
