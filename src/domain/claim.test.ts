@@ -129,6 +129,19 @@ describe('discrepancy', () => {
     },
   );
 
+  it('takes a later item for a whole care bill as a top-up', () => {
+    const { claims } = buildBill({
+      ...CARE_BILL,
+      items: [
+        { carePart: 'health', claimedCents: 6_000 },
+        { carePart: 'care', claimedCents: 4_000 },
+        { noticeId: 'notice-2', claimedCents: 1_000 },
+      ],
+    });
+
+    expect(claims.benefits.claimedDifferenceCents).toBe(0);
+  });
+
   it('keeps the status when it is accepted', () => {
     const { claims } = buildBill({
       benefits: { acceptedDate: '2026-11-20' },

@@ -67,6 +67,12 @@ describe('proposeGrossItems', () => {
     ]);
   });
 
+  it('adds no more than was withheld to an item that is short by more', () => {
+    expect(proposeAmounts([6_000, 1_000], 5_000, 7_000)).toEqual([
+      6_000, 6_000,
+    ]);
+  });
+
   it('balances the notice when more was withheld than is short', () => {
     expect(proposeAmounts([3_000], 5_000, 3_000)).toEqual([8_000]);
   });

@@ -34,6 +34,28 @@ describe('createExpectedItems', () => {
     ]);
   });
 
+  it('expects nothing more after an overpayment', () => {
+    const bill = buildBill({ items: [{ reimbursedCents: 8_000 }] });
+
+    expect(createExpectedItems(bill, NEW_NOTICE)).toMatchObject([
+      { reimbursedCents: 0 },
+    ]);
+  });
+
+  it('still expects the care part after the health part is reimbursed', () => {
+    const { items } = buildBill({
+      items: [{ carePart: 'health', reimbursedCents: 4_204 }],
+    });
+
+    expect(
+      createExpectedItems({ ...CARE_BILL, items }, NEW_NOTICE).at(-1),
+    ).toMatchObject({
+      carePart: 'care',
+      claimedCents: 3_995,
+      reimbursedCents: 2_796,
+    });
+  });
+
   it('expects the whole share from a correction', () => {
     const correction = { ...NEW_NOTICE, replacesNoticeId: 'notice-1' };
 

@@ -62,6 +62,10 @@ describe('the submission task', () => {
     expect(findTask('submit', bill, today)?.isActive).toBe(isActive);
   });
 
+  it('is urgent on the day of the deadline', () => {
+    expect(findTask('submit', bill, '2028-03-15')?.isUrgent).toBe(true);
+  });
+
   it('is no longer urgent after the deadline', () => {
     expect(findTask('submit', bill, '2028-03-16')?.isUrgent).toBe(false);
   });
@@ -89,6 +93,12 @@ describe('the settlement task', () => {
     expect(
       findTask('settle', buildBill({ items: [SHORT_ITEM] })),
     ).toMatchObject({ dueDate: '2026-12-12', amountCents: 1_000 });
+  });
+
+  it('notifies seven days before that', () => {
+    const task = findTask('settle', buildBill({ items: [SHORT_ITEM] }));
+
+    expect(task?.notificationDates).toEqual(['2026-12-05']);
   });
 
   it('has no due date for the insurer', () => {

@@ -14,7 +14,7 @@ import {
   TODAY,
   type OpenTestDevice,
 } from '../../test/testDevice';
-import { updateDeviceState } from '../db/deviceState';
+import { selectDeviceState, updateDeviceState } from '../db/deviceState';
 import { selectOutboxRows } from '../db/outbox';
 import { PAYERS } from '../domain/payer';
 import { ENTITIES } from '../domain/records/entities';
@@ -58,22 +58,26 @@ beforeEach(async () => {
 });
 
 describe('a failed write', () => {
-  it('changes nothing when its last statement fails', async () => {
-    await updateDeviceState(context.database, { syncRole: 'owner' });
-    await sql`create trigger failOutbox before insert on outbox
-      begin select raise(fail, 'simulated failure'); end`.execute(
-      context.database,
-    );
-    const initialTables = await readAllTables();
+  // With "rollback", SQLite ends the transaction itself, as after an I/O error.
+  it.each(['fail', 'rollback'])(
+    'changes nothing when its last statement raises %s',
+    async resolution => {
+      await updateDeviceState(context.database, { syncRole: 'owner' });
+      await sql`create trigger failOutbox before insert on outbox
+      begin select raise(${sql.raw(resolution)}, 'simulated failure'); end`.execute(
+        context.database,
+      );
+      const initialTables = await readAllTables();
 
-    await expect(
-      addNotice(context, { items: [{ billId }] }),
-    ).rejects.toMatchObject({
-      message: expect.stringContaining('simulated failure') as string,
-    });
+      await expect(
+        addNotice(context, { items: [{ billId }] }),
+      ).rejects.toMatchObject({
+        message: expect.stringContaining('simulated failure') as string,
+      });
 
-    expect(await readAllTables()).toEqual(initialTables);
-  });
+      expect(await readAllTables()).toEqual(initialTables);
+    },
+  );
 
   it('emits no commit', async () => {
     const listener = jest.fn();
@@ -147,6 +151,18 @@ describe('updatedAt', () => {
     await submitBill(context, billId);
 
     expect(await getUpdatedAt()).toBeGreaterThan(initialTime);
+  });
+});
+
+it('keeps firstChangeSinceBackupAt at the oldest change', async () => {
+  const { firstChangeSinceBackupAt } = await selectDeviceState(
+    context.database,
+  );
+
+  await submitBill(context, billId);
+
+  expect(await selectDeviceState(context.database)).toMatchObject({
+    firstChangeSinceBackupAt,
   });
 });
 

@@ -1,4 +1,9 @@
-import { addBill, addNotice, submitBill } from '../../test/household';
+import {
+  addBill,
+  addNotice,
+  addProfile,
+  submitBill,
+} from '../../test/household';
 import { openTestDevice, TODAY } from '../../test/testDevice';
 import { getYearRange } from '../domain/calendarDate';
 import { sumCents } from '../domain/money';
@@ -112,6 +117,16 @@ describe('listActiveTasks', () => {
       { kind: 'settle', bill: { id: shortId } },
       { kind: 'follow_up', bill: { id: unansweredId } },
       { kind: 'follow_up', bill: { id: objectedId } },
+    ]);
+  });
+
+  it("uses the profile's filing deadline", async () => {
+    const { context } = await openTestDevice();
+    await addProfile(context, { filingDeadlineMonths: 24 });
+    await addBill(context, { billDate: '2024-12-15' });
+
+    expect(await listActiveTasks(context, TODAY)).toMatchObject([
+      { kind: 'submit', dueDate: '2026-12-15' },
     ]);
   });
 

@@ -212,6 +212,14 @@ describe('getNoticePage', () => {
     },
   );
 
+  it("does not count another notice's discrepancy", async () => {
+    await addNotice(context, { items: [{ billId: await addBill(context) }] });
+
+    const { notices } = await getNoticePage(context, null, 0);
+
+    expect(notices.map(notice => notice.discrepancyCount)).toEqual([0, 1]);
+  });
+
   it('reports a total that differs from the items', async () => {
     await editNotice(context, noticeId, { totalPaidCents: 5_900 });
 

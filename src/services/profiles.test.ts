@@ -85,6 +85,33 @@ describe('a change from 50 % to 70 % on 1 July', () => {
   });
 });
 
+it("applies a change of the insurer's rate alone", async () => {
+  const billId = await addBill(context);
+
+  await updateProfile(context, {
+    profileId,
+    input: buildProfileInput({ benefitRate: 50, insurerRate: 40 }),
+    ratesStart: 'always',
+  });
+
+  expect(await getClaim(context, billId, 'insurer')).toMatchObject({
+    expectedCents: 4_000,
+  });
+});
+
+it('does not count a bill that already has the new rates as affected', async () => {
+  await addBill(context, { billDate: '2026-06-30' });
+  await changeBenefitRate(context, profileId, 70, { date: '2026-07-01' });
+
+  const billCount = await countAffectedBills(context, {
+    profileId,
+    ratesStart: 'always',
+    rates: { benefitRate: 50, insurerRate: 50 },
+  });
+
+  expect(billCount).toBe(0);
+});
+
 describe('deleteProfile', () => {
   it('is refused while the profile has a bill', async () => {
     await addBill(context, { profileId });
