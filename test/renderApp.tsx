@@ -22,6 +22,17 @@ const PHONE_METRICS = {
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// The preset's version calls `jest.now()`, which fails the run if the file's tests have ended.
+Object.assign(globalThis, {
+  requestAnimationFrame: (callback: (time: number) => void) =>
+    setTimeout(() => callback(Date.now()), 0),
+});
+
+// The app runs on real timers and I/O, so its updates also arrive between actions.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 export function renderApp({ platform }: TestDevice) {
   return render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
@@ -60,6 +71,27 @@ export async function pickDate(
 ): Promise<void> {
   await pressButton(new RegExp(`^${fieldLabel}:`));
   await typeText('Date picker', date);
+}
+
+/** Presses a sheet's button that closes the sheet. */
+export async function confirmSheet(buttonName: Name): Promise<void> {
+  await pressButton(buttonName);
+  await waitUntilSheetCloses();
+}
+
+/** Opens the sheet of a field, row or chip, and chooses one of its options. */
+export async function chooseOption(
+  buttonName: Name,
+  optionName: Name,
+): Promise<void> {
+  await pressButton(buttonName);
+  await pressControl('radio', optionName);
+  await waitUntilSheetCloses();
+}
+
+export async function waitUntilTextDisappears(text: Name): Promise<void> {
+  // Comparing a number spares Jest from formatting an element at each attempt.
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 export async function waitUntilSheetCloses(): Promise<void> {
