@@ -2,7 +2,7 @@ import { isExists } from 'date-fns/isExists';
 import { type CalendarDate, toCalendarDate } from '../calendarDate';
 import type { Line } from './layout';
 import { findMatches, type Match } from './matches';
-import { splitWords } from './words';
+import { joinAlternatives, splitWords } from './words';
 
 const DATE_FORMATS = [
   /\d{4}-\d\d-\d\d/, // 2026-03-04
@@ -12,8 +12,11 @@ const DATE_FORMATS = [
   /\d\d?\.? ?[a-zä]{3,9}(?:\.? |\.)(?:\d{4}|\d\d)/, // 4. März 2026
 ];
 
+// A date is not part of a longer number.
+const START_BOUNDARY = /(?<!\d[./]?)/.source;
+const END_BOUNDARY = /(?![.,]?\d)/.source;
 const DATE_PATTERN = new RegExp(
-  `(?<!\\d[./]?)(?:${DATE_FORMATS.map(format => format.source).join('|')})(?![.,]?\\d)`,
+  START_BOUNDARY + joinAlternatives(DATE_FORMATS) + END_BOUNDARY,
   'gi',
 );
 

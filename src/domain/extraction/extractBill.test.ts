@@ -28,6 +28,28 @@ describe('extractBill', () => {
 
     expect(bill).toMatchObject({ amountCents: 90_000, iban: null });
   });
+
+  it('ignores the number and date of an earlier bill', () => {
+    const bill = readBill(
+      'Rechnung 310\nDatum: 16.03.2026\nAus der Rechnung Nr. 88 vom 11.11.2025 sind 20,00 € offen.',
+    );
+
+    expect(bill).toMatchObject({
+      invoiceNumber: '310',
+      billDate: '2026-03-16',
+    });
+  });
+
+  it('reads the first and the last page of a very long bill', () => {
+    const servicePage = '12.02.2026 | Visite | 9,38\n'.repeat(2000);
+
+    const bill = readBill('Rechnung Nr. 310', servicePage, 'Summe | 18.760,00');
+
+    expect(bill).toMatchObject({
+      invoiceNumber: '310',
+      amountCents: 1_876_000,
+    });
+  });
 });
 
 describe('bill date', () => {
@@ -39,7 +61,10 @@ describe('bill date', () => {
     'Verordnung vom 01.02.2026\nRechnung Nr. 12 vom 04.03.2026',
     'Frankfurt am Main, den 4. März 2026',
     'Lieferdatum: 01.03.2026\nDatum / Date: 04/03/2026',
+    'Rechnung über Heilmittel Nr. 12 vom 04.03.2026\nStand 01.01.2026',
     '04.03.26 17:42 Kasse 2',
+    'OP-Datum: 01.02.2026 | Liq.-Datum: 04.03.2026',
+    'Quittung\nPrivatrezept vom 01.03.2026\nDatum 04.03.2026',
     '| 04.03.2026\n\n12.02.2026 | Beratung | 10,72',
   ])('is read from %j', page => {
     expect(readBill(page).billDate).toBe('2026-03-04');
@@ -64,6 +89,12 @@ describe('invoice number', () => {
     ['Rechnungsnr. / Datum: 0815-26 / 11.02.2026', '0815-26'],
     ['Rechnung\nNummer: | SH26-93', 'SH26-93'],
     ['Rechnung vom 25.11.2026, Nr. 551207', '551207'],
+    ['Belegnummer / Datum\n71002931 / 13.11.2026', '71002931'],
+    ['Rechnungsnummer 26.03.1187', '26.03.1187'],
+    ['Rechnung nach GOÄ Nr. 4412', '4412'],
+    ['Rechnung zum Auftrag Nr. 4412', null],
+    ['Laborrechnung Nr. 4412', '4412'],
+    ['Laborrechnung Nr. 4412 | 402,00', null],
     ['Rechnung\n00123 Musterstadt', null],
     ['Rechnung 04.03.2026', null],
     ['Kundennummer 558213', null],
@@ -108,6 +139,13 @@ describe('provider', () => {
       'Labor Nord\n\nEinsender: Dr. Haus',
       'Labor Nord',
     ],
+    [
+      'is the billing agency beside the doctor',
+      'Dr. Tim Magen | Verrechnungsstelle Nord',
+      'Verrechnungsstelle Nord',
+    ],
+    ['omits its label', 'Rechnungssteller: Labor Nord', 'Labor Nord'],
+    ['is not a street', 'Klinikweg 12', null],
     ['is not the addressee', 'Frau\nDr. Erika Musterfrau', null],
   ])('%s', (_, page, expectedProvider) => {
     expect(readBill(page).provider).toBe(expectedProvider);

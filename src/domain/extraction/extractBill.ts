@@ -1,15 +1,14 @@
 import type { CalendarDate } from '../calendarDate';
 import { findBillAmount } from './bill/amount';
 import { removeAttachments } from './bill/attachments';
+import { findBillDate } from './bill/billDate';
 import { findDueDate } from './bill/dueDate';
 import { findIban } from './bill/iban';
 import { findInvoiceNumber } from './bill/invoiceNumber';
 import { findPatientId, type NamedProfile } from './bill/patient';
 import { findProvider } from './bill/provider';
 import type { DocumentText } from './documentText';
-import { findIssueDate } from './issueDate';
 import { analyzeLayout } from './layout';
-import type { LabelRule } from './matches';
 
 interface BillContext {
   profiles: readonly NamedProfile[];
@@ -28,31 +27,12 @@ export interface ExtractedBill {
   profileId: string | null;
 }
 
-/** In order of precedence. */
-const BILL_DATE_RULES: LabelRule[] = [
-  [
-    /\b(rechnungs|liquidations|beleg|quittungs|faktura|re|rg|rech|rechn)[. -]*(datum|dat|tag)$/,
-    /\b((datum|tag) (der rechnung|des bescheide?s)|rechnungs?stellung( am)?|invoice date)$/,
-    /\brechnungs(-|datum) ?(\/|und|u\.) ?[a-z]+datum$/,
-    /\b(rechnungs|re|rg)[. -]*(nr\.?|nummer) ?\/ ?-?datum \S+ \/$/,
-  ],
-  [
-    /^(?!.*(ersetzt|storn|labor|offene|abzueglich|abzgl|laut|lt\.)).*(rechnung|liquidation|honorarnote|\b(re|rg)\b)s?[. -]*(nr\.?|nummer)?( [a-z]{1,4})?( [^\s\d/]*[\d/]\S*){0,4} (vom|v)$/,
-    /^\S*(rechnung|liquidation)(?!.*(bestell|auftrag|verordn|rezept|plan)).* nr\.? \S+ vom$/,
-  ],
-  [
-    /\b(abrechnungs|bescheid|kauf|verkaufs|bon)-?datum$/,
-    /^(abgerechnet|berechnet|fakturiert) am$/,
-    /^(quittung|beleg|\S*bescheid)( nr\.?)?( \S+)? vom$/,
-  ],
-];
-
 export function extractBill(
   text: DocumentText,
   { profiles, knownProviders }: BillContext,
 ): ExtractedBill {
   const lines = removeAttachments(analyzeLayout(text));
-  const billDate = findIssueDate(lines, BILL_DATE_RULES);
+  const billDate = findBillDate(lines);
   return {
     amountCents: findBillAmount(lines),
     billDate,

@@ -38,6 +38,13 @@ describe('extractNotice', () => {
   });
 
   it.each([
+    'Beihilfebescheid vom 09.04.2026',
+    'Leistungsabrechnung | 09.04.2026\nIhre Einreichung vom 03.04.2026',
+  ])('reads the notice date from %j', page => {
+    expect(readNotice(page).noticeDate).toBe('2026-04-09');
+  });
+
+  it.each([
     'Auszahlungsbetrag | 70,00',
     'Wir überweisen Ihnen 70,00 €.',
     'Es werden 70,00 € überwiesen.',
@@ -88,6 +95,14 @@ describe('notice items', () => {
       'Art | Betrag | Tarifleistung | Selbstbehalt\nArzt | 100,00 | 70,00 | 20,00',
     ],
     [
+      'a row for each tariff',
+      'Betrag | Tarif | Erstattung\n100,00 | P50 50 % | 50,00\n| P20 20 % | 20,00',
+    ],
+    [
+      'a result column titled "Betrag"',
+      'Art | Aufwendungen | Betrag\nArzt | 100,00 | 70,00\nBeihilfe | 90,00',
+    ],
+    [
       'rows split by cost type',
       `${HEADER}\nErika | 02.03.2026 | 60,00 | 42,00\nErika | 02.03.2026 | 40,00 | 28,00`,
     ],
@@ -123,6 +138,14 @@ describe('notice items', () => {
     );
 
     expect(items).toMatchObject([{ billId: 'bill' }]);
+  });
+
+  it('have no reimbursement if the result column holds a dash', () => {
+    const { items } = readNotice(`${HEADER}\nErika | 02.03.2026 | 100,00 | -`);
+
+    expect(items).toMatchObject([
+      { billId: 'bill', reimbursedCents: 0, reason: '' },
+    ]);
   });
 
   it('exclude the totals in the cover letter', () => {

@@ -1,7 +1,8 @@
 import type { CalendarDate } from '../calendarDate';
 import { mapPayers, type Payer } from '../payer';
+import { findDates } from './dates';
 import type { DocumentText } from './documentText';
-import { findIssueDate } from './issueDate';
+import { selectIssueDate } from './issueDate';
 import { analyzeLayout, type Line } from './layout';
 import { classifyAmounts } from './notice/amountRoles';
 import { findEntries } from './notice/entries';
@@ -39,8 +40,8 @@ const PAYER_PATTERNS: Record<Payer, RegExp[]> = {
     /landesamt|verwaltungsamt|bezirksregierung|versorgungskasse/,
   ],
   insurer: [
-    /leistungs(abrechnung|mitteilung|uebersicht)|erstattungs(mitteilung|abrechnung)/,
-    /kranken\S* (ag|a\. ?g|vvag)\b/,
+    /(leistungs|erstattungs)(abrechnung|mitteilung|uebersicht)/,
+    /kranken\S* (ag|a\. ?g|vvag)\b/, // "Krankenversicherung a. G."
     /versicherungs(schein|nummer|-nr)|vers\.-nr|\bvertrag/,
     /\btarif/,
     /selbstbe(halt|teiligung)|beitragsrueck/,
@@ -50,7 +51,8 @@ const PAYER_PATTERNS: Record<Payer, RegExp[]> = {
 
 const NOTICE_DATE_LABELS = [
   /\b(bescheid|abrechnungs|festsetzungs)-?datum$/,
-  /^\S*(bescheid|abrechnung|mitteilung|festsetzung)( nr\.? \S+)? vom$/,
+  /^\S*(bescheid|abrechnung|mitteilung|festsetzung)( nr\.? \S+)? vom$/, // "Beihilfebescheid Nr. 4 vom"
+  /^\S*(bescheid|abrechnung|mitteilung)$/, // the date beside the title
 ];
 
 /**
@@ -68,10 +70,13 @@ export function extractNotice(
     ...new Set(candidateBills.map(bill => bill.profileName)),
   ]);
   const withholdings = findWithholdings(amounts, entries);
-  const headingLines = lines.slice(0, entries[0]?.firstLineIndex);
+  const firstItemLineIndex =
+    entries[0]?.firstLineIndex ??
+    amounts.find(amount => amount.isTableRow)?.line.index;
+  const headingLines = lines.slice(0, firstItemLineIndex);
   return {
     payer,
-    noticeDate: findIssueDate(headingLines, [NOTICE_DATE_LABELS]),
+    noticeDate: selectIssueDate(findDates(headingLines), [NOTICE_DATE_LABELS]),
     totalPaidCents: findTotalPaid(amounts, entries, withholdings),
     withholdings,
     items: matchBills(entries, candidateBills, payer),

@@ -1,9 +1,9 @@
 import type { CalendarDate } from '../calendarDate';
-import { findAmounts } from './amounts';
-import { findDates } from './dates';
-import type { Line } from './layout';
+import { hasAmount } from './amounts';
+import { MIN_TABLE_COLUMN_COUNT } from './layout';
 import {
   findFirstByLabel,
+  getDistinctValues,
   getUniqueValue,
   hasLabel,
   type LabelRule,
@@ -11,57 +11,53 @@ import {
 } from './matches';
 import { matchesAny } from './words';
 
+type DateMatch = Match<CalendarDate>;
+
 /** The date line of any business letter, in order of precedence. */
 const LETTER_DATE_RULES: LabelRule[] = [
   [
     /\b(ausstellungs|erstellungs|erstell|brief)(datum|tag)$/,
-    /\b(ausgestellt|erstellt)(( in \S+)? am)?$/,
+    /\b(ausgestellt|erstellt)(( in \S+)? am)?$/, // "ausgestellt in Köln am"
   ],
-  [/(^|[\d,·•/] ?| - )datum( ?\/ ?(uhr)?zeit)?$/],
+  [/(^|[\d,·•/] ?| - )datum( ?\/ ?(uhr)?zeit)?$/], // "Datum" after no other word
   [/^(\d{5} )?[a-z./-]+( [a-z./-]+){0,3} ?(,|, am|, d|,? den)$/], // "Bad Tölz, den"
 ];
 
+/** These count only if all dates that they label are equal. */
 const FALLBACK_DATE_LABELS = [
-  /^(vom|den|am)$/,
+  /^(vom|den|am|druckdatum|stand)$/,
   /\bdatum$/,
-  /^(druckdatum|stand)$/,
-  /(datum|\d{5}) [a-z -]+,$/,
-  /rechnung \S+ [/·]$/,
+  /(datum|\d{5}) [a-z -]+,$/, // "Ort, Datum: Köln,"
 ];
 
+const BIRTH_DATE_PATTERN = /\bgeb\b|geburt|geboren|\*$/;
 const OTHER_DATE_LABELS = [
-  /\bgeb\b|geburt|geboren|\*$/,
-  /(behandl|leistung|liefer|verordn|rezept|auftrag|antrag|bestell|termin)\S*( (am|vom|datum))?$/,
-  /(aufnahme|entlass|eingang|entnahme|zeitraum|faellig|zahlungsziel)\S*( (am|vom|datum))?$/,
+  BIRTH_DATE_PATTERN,
+  /(behandl|leistung|termin|zeitraum)\S*( (am|vom|datum))?$/, // "behandelt am"
+  /(aufnahme|entlass|eingang|entnahme)\S*( (am|vom|datum))?$/, // "Entlassungstag"
+  /(verordn|rezept|antrag|einreich|schreiben)\S*( (am|vom|datum))?$/, // "Rezept vom"
+  /(auftrag|bestell|liefer)\S*( (am|vom|datum))?$/, // "Lieferdatum"
+  /(faellig|zahlungsziel)\S*( (am|vom|datum))?$/,
   /\b(bis|spaetestens|seit)( zum| am)?$/,
 ];
 
-const BARE_DATE_PATTERN = /^\d[\d./ -]*([a-zä]+\.? \d+)?$/i;
-const PERIOD_PATTERN = /\d\.\d{0,4} ?(-|bis) ?\d\d?\.\d/;
+const BARE_DATE_PATTERN = /^\d[\d./ -]*([a-zä]+\.? \d+)?$/i; // "4. März 2026"
+const PERIOD_PATTERN = /\d\.\d{0,4} ?(-|bis) ?\d\d?\.\d/; // "01.02. - 05.02.2026"
 const TIME_PATTERN = /\b\d\d?:\d\d\b/;
 
 /** Returns the date of the document. `labelRules` precede the rules for any letter. */
-export function findIssueDate(
-  lines: readonly Line[],
+export function selectIssueDate(
+  dates: readonly DateMatch[],
   labelRules: readonly LabelRule[],
 ): CalendarDate | null {
-  const dates = findDates(lines);
   const labelledDate = findFirstByLabel(dates, labelRules);
   if (labelledDate !== null) {
     return labelledDate;
   }
 
-  const serviceDates = dates.filter(isServiceDate);
-  const plausibleDates = dates.filter(
-    date =>
-      !serviceDates.includes(date) &&
-      !hasOtherLabel(date) &&
-      !PERIOD_PATTERN.test(date.cell.text) &&
-      serviceDates.every(({ value }) => value <= date.value),
-  );
-  const letterDate = findFirstByLabel(plausibleDates, LETTER_DATE_RULES);
+  const plausibleDates = selectPlausibleDates(dates);
   return (
-    letterDate ??
+    findFirstByLabel(plausibleDates, LETTER_DATE_RULES) ??
     getUniqueValue(plausibleDates.filter(isFallbackDate)) ??
     getUniqueValue(
       plausibleDates.filter(date => !hasLabel(date, OTHER_DATE_LABELS)),
@@ -69,28 +65,42 @@ export function findIssueDate(
   );
 }
 
-function isServiceDate({ line, label }: Match<CalendarDate>): boolean {
+/** A document is not issued before the last service that it lists. */
+function selectPlausibleDates(dates: readonly DateMatch[]): DateMatch[] {
+  const lastServiceDate = getDistinctValues(dates.filter(isServiceDate))
+    .sort()
+    .pop();
+  return dates.filter(
+    date =>
+      (lastServiceDate === undefined || date.value >= lastServiceDate) &&
+      !isServiceDate(date) &&
+      !hasOtherLabel(date) &&
+      !PERIOD_PATTERN.test(date.cell.text),
+  );
+}
+
+/** Whether the date starts a table row with a description and an amount. */
+function isServiceDate({ line, label }: DateMatch): boolean {
   return (
     label === '' &&
-    line.cells.length > 2 &&
-    findAmounts([line]).length > 0 &&
+    line.cells.length >= MIN_TABLE_COLUMN_COUNT &&
+    hasAmount(line) &&
     /[a-z]{4}/.test(line.text)
   );
 }
 
-function hasOtherLabel({ label, wrappedLabel }: Match<CalendarDate>): boolean {
-  return (
-    matchesAny(label, OTHER_DATE_LABELS) ||
-    (!/\d/.test(wrappedLabel) && /geb\b|geburt|geboren/.test(wrappedLabel))
-  );
+function hasOtherLabel({ label, wrappedLabel }: DateMatch): boolean {
+  const isBelowBirthDateTitle =
+    !/\d/.test(wrappedLabel) && BIRTH_DATE_PATTERN.test(wrappedLabel);
+  return isBelowBirthDateTitle || matchesAny(label, OTHER_DATE_LABELS);
 }
 
 /** A date that stands alone, or the timestamp of a till receipt. */
-function isFallbackDate(date: Match<CalendarDate>): boolean {
+function isFallbackDate(date: DateMatch): boolean {
   const isBare =
     BARE_DATE_PATTERN.test(date.cell.text) &&
     !hasLabel(date, OTHER_DATE_LABELS) &&
-    findAmounts([date.line]).length === 0;
+    !hasAmount(date.line);
   return (
     isBare ||
     matchesAny(date.label, FALLBACK_DATE_LABELS) ||

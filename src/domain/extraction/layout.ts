@@ -1,8 +1,12 @@
 import type { DocumentText, TextCell, TextLine } from './documentText';
-import { normalizeText } from './words';
+import { limitText } from './limitText';
+import { normalizeLabel } from './normalizeLabel';
+import { matchesAny, normalizeText } from './words';
 
-/** A cell with the text of its vertical neighbours, which is empty without one. */
 export interface Cell extends TextCell {
+  /** `text` after `normalizeLabel`. */
+  labelText: string;
+  /** The text of the neighbour in the same column, empty without one. */
   textAbove: string;
   textBelow: string;
 }
@@ -17,7 +21,7 @@ export interface Line {
 }
 
 // Distances as multiples of the font size.
-const MAX_NEIGHBOUR_DISTANCE = 2.8;
+const MAX_NEIGHBOUR_DISTANCE = 3.5;
 const MAX_TITLE_OFFSET = 20;
 
 /** Lines of other columns can lie between a cell and its neighbour. */
@@ -25,19 +29,24 @@ const NEIGHBOUR_LINE_COUNT = 4;
 
 export const MIN_TABLE_COLUMN_COUNT = 3;
 
-const ITEM_COLUMN_PATTERN =
-  /^(leistung(en|stext|sbeschreibung)?|ziffer|faktor|anz(ahl)?|menge|bezeichnung|beschreibung|artikel|goae|goz|einzelpreis|pos(ition)?)\b/;
+const ITEM_COLUMN_TITLES = [
+  /^leistung(en|stext|sbeschreibung)?\b/,
+  /^(bezeichnung|beschreibung|artikel|pos|position)\b/,
+  /^(ziffer|goae|goz|faktor)\b/,
+  /^(anz|anzahl|menge|einzelpreis)\b/,
+];
 
-/** Returns the lines of all pages in reading order. */
+/** Returns the lines of all pages in reading order, within the limits of `limitText`. */
 export function analyzeLayout({ pages }: DocumentText): Line[] {
-  return pages
-    .flatMap(({ lines }, pageIndex) =>
-      lines.map((line, lineIndex) => ({
+  return limitText(pages)
+    .flatMap(({ lines }, pageIndex) => {
+      const itemHeaders = lines.filter(line => isItemHeader(line.cells));
+      return lines.map(line => ({
         pageIndex,
-        cells: linkCells(line, lineIndex, lines),
+        cells: linkCells(line, lines, itemHeaders),
         text: normalizeText(joinCells(line.cells)),
-      })),
-    )
+      }));
+    })
     .map((line, index) => ({ ...line, index }));
 }
 
@@ -61,19 +70,20 @@ export function measureOverlap(first: TextCell, second: TextCell): number {
 export function isItemHeader(cells: readonly TextCell[]): boolean {
   return (
     cells.length >= MIN_TABLE_COLUMN_COUNT &&
-    cells.some(cell => ITEM_COLUMN_PATTERN.test(normalizeText(cell.text)))
+    cells.some(cell => matchesAny(normalizeText(cell.text), ITEM_COLUMN_TITLES))
   );
 }
 
 function linkCells(
   line: TextLine,
-  lineIndex: number,
   lines: TextLine[],
+  itemHeaders: TextLine[],
 ): Cell[] {
+  const lineIndex = lines.indexOf(line);
   // "Datum" or "Gesamt" above the first service does not label the whole bill.
   const linesAbove = lines
     .slice(Math.max(lineIndex - NEIGHBOUR_LINE_COUNT, 0), lineIndex)
-    .filter(other => !isItemHeader(other.cells))
+    .filter(other => !itemHeaders.includes(other))
     .reverse();
   const linesBelow = lines.slice(
     lineIndex + 1,
@@ -81,6 +91,7 @@ function linkCells(
   );
   return line.cells.map(cell => ({
     ...cell,
+    labelText: normalizeLabel(cell.text),
     textAbove: findNeighbourText(cell, line, linesAbove),
     textBelow: findNeighbourText(cell, line, linesBelow),
   }));
@@ -104,17 +115,20 @@ function findCellInColumn(
   { cells }: TextLine,
   otherLine: TextLine,
 ): TextCell | undefined {
+  const overlappingCell = otherLine.cells.find(
+    other => measureOverlap(cell, other) > 0,
+  );
+  if (overlappingCell !== undefined) {
+    return overlappingCell;
+  }
   // A left-aligned title can end before its right-aligned value begins.
-  const offsetCells = otherLine.cells.filter(
-    other =>
-      other.right < cell.left &&
-      cell.left - other.right <= MAX_TITLE_OFFSET * cell.fontSize &&
-      cells.every(
-        sibling => sibling.right < other.left || sibling.left >= cell.left,
-      ),
-  );
-  return (
-    otherLine.cells.find(other => measureOverlap(cell, other) > 0) ??
-    offsetCells.pop()
-  );
+  const columnLeft = cells[cells.indexOf(cell) - 1]?.right ?? -Infinity;
+  return otherLine.cells
+    .filter(
+      other =>
+        other.left > columnLeft &&
+        other.right < cell.left &&
+        cell.left - other.right <= MAX_TITLE_OFFSET * cell.fontSize,
+    )
+    .pop();
 }

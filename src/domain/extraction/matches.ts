@@ -1,5 +1,6 @@
 import { type Cell, joinCells, type Line } from './layout';
-import { matchesAny, normalizeText } from './words';
+import { normalizeLabel } from './normalizeLabel';
+import { joinWrappedText, matchesAny } from './words';
 
 /** A value in the document, with the normalized text around it. */
 export interface Match<Value> {
@@ -14,18 +15,8 @@ export interface Match<Value> {
   textAfter: string;
 }
 
-/** Alternative wordings of one label. */
+/** Alternative wordings of one label. A final `$` means directly before the value. */
 export type LabelRule = readonly RegExp[];
-
-/** Currency units, remarks in parentheses, colons and dot leaders. */
-const LABEL_NOISE_PATTERN =
-  /(\bin )?(€|\beuro?\b)|\([^)]*\)|\[[^\]]*\]|[:=_|()]|(\. ?){2,}/g;
-
-const WEEKDAY_PATTERN =
-  /\b(mon|diens|donners|frei|sams|sonn)tag,?( den)? *$|\bmittwoch,?( den)? *$/;
-/** The second half of a bilingual label, such as "Datum / Date". */
-const TRANSLATION_PATTERN =
-  /\/( ?(invoice|no|number|due|date|total|amount)\b)+/;
 
 /** `pattern` must be global. `parseValue` returns `undefined` to skip a match. */
 export function findMatches<Value>(
@@ -33,16 +24,23 @@ export function findMatches<Value>(
   pattern: RegExp,
   parseValue: (result: RegExpExecArray, cell: Cell) => Value | undefined,
 ): Match<Value>[] {
-  return lines.flatMap(line =>
-    line.cells.flatMap(cell =>
-      Array.from(cell.text.matchAll(pattern)).flatMap(result => {
+  const matches: Match<Value>[] = [];
+  for (const line of lines) {
+    for (const cell of line.cells) {
+      for (const result of cell.text.matchAll(pattern)) {
         const value = parseValue(result, cell);
-        return value === undefined
-          ? []
-          : { value, line, cell, ...readContext(line, cell, result) };
-      }),
-    ),
-  );
+        if (value !== undefined) {
+          matches.push({
+            value,
+            line,
+            cell,
+            ...readContext(line, cell, result),
+          });
+        }
+      }
+    }
+  }
+  return matches;
 }
 
 /**
@@ -96,34 +94,14 @@ function readContext(line: Line, cell: Cell, result: RegExpExecArray) {
   const cellIndex = line.cells.indexOf(cell);
   const prefix = cell.text.slice(0, result.index);
   const suffix = cell.text.slice(result.index + result[0].length);
-  const textsBefore = [
-    ...line.cells.slice(0, cellIndex).map(({ text }) => text),
-    prefix,
-  ];
+  const cellToLeft = line.cells
+    .slice(0, cellIndex)
+    .filter(({ labelText }) => labelText !== '')
+    .pop();
   const textToRight = joinCells(line.cells.slice(cellIndex + 1));
   return {
-    label:
-      textsBefore
-        .map(normalizeLabel)
-        .filter(text => text !== '')
-        .pop() ?? '',
+    label: normalizeLabel(prefix) || (cellToLeft?.labelText ?? ''),
     wrappedLabel: normalizeLabel(joinWrappedText(cell.textAbove, prefix)),
     textAfter: normalizeLabel(`${suffix} ${textToRight} ${cell.textBelow}`),
   };
-}
-
-/** Rejoins a word that is hyphenated at the line break. */
-export function joinWrappedText(upperText: string, lowerText: string): string {
-  return /[a-zäöüß]-$/.test(upperText) && /^[a-zäöü]/.test(lowerText)
-    ? upperText.slice(0, -1) + lowerText
-    : `${upperText} ${lowerText}`;
-}
-
-export function normalizeLabel(text: string): string {
-  return normalizeText(text)
-    .replace(WEEKDAY_PATTERN, '')
-    .replace(TRANSLATION_PATTERN, '')
-    .replace(LABEL_NOISE_PATTERN, ' ')
-    .replace(/\s+/g, ' ')
-    .replace(/^[ *>]+|[ .#>+-]+$/g, '');
 }

@@ -40,3 +40,15 @@ export function findNames(text: string, names: readonly string[]): string[] {
 export function matchesAny(text: string, patterns: readonly RegExp[]): boolean {
   return patterns.some(pattern => pattern.test(text));
 }
+
+/** Returns the source of a group that matches any of `patterns`. */
+export function joinAlternatives(patterns: readonly RegExp[]): string {
+  return `(?:${patterns.map(pattern => pattern.source).join('|')})`;
+}
+
+/** Rejoins a word that is hyphenated at the line break. */
+export function joinWrappedText(upperText: string, lowerText: string): string {
+  return /[a-zäöüß]-$/.test(upperText) && /^[a-zäöü]/.test(lowerText)
+    ? upperText.slice(0, -1) + lowerText
+    : `${upperText} ${lowerText}`;
+}

@@ -13,6 +13,7 @@ async function buildPdf(
   const resources = context.obj({
     Font: {
       Plain: font,
+      Mono: { ...font, BaseFont: 'Courier' },
       Mac: { ...font, Encoding: 'MacRomanEncoding' },
       Custom: {
         ...font,
@@ -53,6 +54,17 @@ describe('readPdfText', () => {
       [['A'], ['B'], ['C']],
     ],
     ['joins kerned fragments', '[(Su) 20 (mme) -300 (12)] TJ', [['Summe 12']]],
+    [
+      'splits columns at a narrow gap without a space',
+      '[(95,00) -600 (80 %)] TJ',
+      [['95,00', '80 %']],
+    ],
+    [
+      'joins monospaced words that are one character apart',
+      '/Mono 10 Tf [(Nr. 12) -600 (vom)] TJ',
+      [['Nr. 12 vom']],
+    ],
+    ['joins justified words', '4 Tw (Zu zahlen) Tj', [['Zu zahlen']]],
     ['joins letter-spaced text', '3 Tc (Zu zahlen) Tj', [['Zu zahlen']]],
     [
       'joins a word typed with spaces',
@@ -92,6 +104,18 @@ describe('readPdfText', () => {
     expect(await readCellTexts(readFixture('inputs/image-only.pdf'))).toEqual(
       [],
     );
+  });
+
+  it('skips a page with too many bytes of operators', async () => {
+    const bytes = await buildPdf(`(Rechnung) Tj${' '.repeat(500_000)}`);
+
+    expect(await readCellTexts(bytes)).toEqual([]);
+  });
+
+  it('skips a string beyond the glyph limit of a page', async () => {
+    const bytes = await buildPdf(`(Rechnung) Tj (${'x'.repeat(15_000)}) Tj`);
+
+    expect(await readCellTexts(bytes)).toEqual([['Rechnung']]);
   });
 
   it('reads at most 20 pages', async () => {

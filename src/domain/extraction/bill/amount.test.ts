@@ -71,6 +71,11 @@ describe('findBillAmount', () => {
       'a direct payment by the insurer',
       'Gesamtbetrag | 150,00\nKostenübernahme | -75,00\nSelbstzahleranteil | 75,00',
     ],
+    ['the tax amount in its label', 'Summe inkl. MwSt. (11,97 €) | 75,00'],
+    [
+      'earlier partial bills',
+      'Betrag dieser Rechnung | 75,00\nBisher berechnet | 200,00',
+    ],
     ['cash tendered', 'Total | 75,00\nGegeben | 100,00\nRückgeld | 25,00'],
   ])('finds the total with %s', (_, page) => {
     expect(readAmount(page)).toBe(7500);

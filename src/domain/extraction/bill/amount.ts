@@ -6,7 +6,6 @@ import {
   hasLabel,
   type LabelRule,
   type Match,
-  normalizeLabel,
   selectByLabel,
 } from '../matches';
 import { matchesAny } from '../words';
@@ -22,7 +21,7 @@ import {
   SURCHARGE_LABELS,
   TOTAL_RULES,
   VAGUE_TOTAL_LABELS,
-  VAGUE_TOTAL_SUFFIX_PATTERN,
+  VAGUE_TOTAL_SUFFIXES,
 } from './amountLabels';
 
 type Amount = Match<number>;
@@ -31,9 +30,17 @@ const NON_TOTAL_LABELS = [
   ...EXCLUDED_LABELS,
   ...DOWN_PAYMENT_LABELS,
   ...ARREARS_LABELS,
+  ESTIMATE_PATTERN,
 ];
-const NUMBER_CELL_PATTERN = /^[\d.,]+( ?(€|EUR))?$/;
-const AMOUNT_CELL_PATTERN = /^\W*[\d.]+,\d\d( ?\S+)?$/;
+/** Rows that change what is still to pay, but not the bill's total. */
+const SETTLEMENT_LABELS = [
+  ...DOWN_PAYMENT_LABELS,
+  ...ARREARS_LABELS,
+  ESTIMATE_PATTERN,
+  /skonto/,
+];
+const NUMBER_CELL_PATTERN = /^[\d.,]+( ?(€|EUR))?$/; // "3" or "2,30 €"
+const AMOUNT_CELL_PATTERN = /^\W*\d[\d.]*,\d\d( ?\S+)?$/; // "-1.234,56 EUR"
 
 /** Returns the bill's total before down payments and without arrears. */
 export function findBillAmount(lines: readonly Line[]): number | null {
@@ -41,20 +48,28 @@ export function findBillAmount(lines: readonly Line[]): number | null {
     .filter(({ value }) => value > 0)
     .map(simplifyLabels);
   const carryOvers = amounts.filter(({ label }) => label.includes('uebertrag'));
+  const estimate = amounts.find(({ label }) => ESTIMATE_PATTERN.test(label));
   const candidates = amounts.filter(
     amount =>
       !matchesAny(amount.label, NON_TOTAL_LABELS) &&
       !isCarriedOver(amount, carryOvers) &&
-      !isEstimate(amount, amounts),
+      !isEstimatedShare(amount, estimate),
   );
-  const totals = selectByLabel(excludeLaterPages(candidates), TOTAL_RULES);
+  // In "Summe inkl. MwSt. (11,97 €) 75,00 €", both amounts follow the label.
+  const totals = selectLastInLine(
+    selectByLabel(excludeLaterPages(candidates), TOTAL_RULES),
+  );
   const total =
     totals.length > 0
       ? selectTotal(totals, amounts)
       : findUnlabelledTotal(candidates);
   return total === undefined
     ? null
-    : removePayments(followCalculation(total, amounts), candidates, amounts);
+    : restoreOriginalTotal(
+        followCalculation(total, amounts),
+        candidates,
+        amounts,
+      );
 }
 
 function simplifyLabels(amount: Amount): Amount {
@@ -72,7 +87,7 @@ function simplifyLabels(amount: Amount): Amount {
 /** In a row such as "Summe | net | tax | gross", the label belongs to the last number. */
 function getRowLabel({ cell, line, label }: Amount): string {
   const [firstCell, ...otherCells] = line.cells.filter(
-    ({ text }) => normalizeLabel(text) !== '',
+    ({ labelText }) => labelText !== '',
   );
   const isNumberRow =
     otherCells.length > 1 &&
@@ -80,19 +95,15 @@ function getRowLabel({ cell, line, label }: Amount): string {
   if (firstCell === undefined || !isNumberRow) {
     return label;
   }
-  return cell === otherCells[otherCells.length - 1]
-    ? normalizeLabel(firstCell.text)
-    : '';
+  return cell === otherCells[otherCells.length - 1] ? firstCell.labelText : '';
 }
 
-function isEstimate({ label, line }: Amount, amounts: Amount[]): boolean {
-  const followsEstimate =
-    label.endsWith('anteil') &&
-    amounts.some(
-      other =>
-        other.line.index < line.index && ESTIMATE_PATTERN.test(other.label),
-    );
-  return followsEstimate || ESTIMATE_PATTERN.test(label);
+function isEstimatedShare({ label, line }: Amount, estimate?: Amount): boolean {
+  return (
+    estimate !== undefined &&
+    estimate.line.index < line.index &&
+    label.endsWith('anteil')
+  );
 }
 
 function isCarriedOver({ value, line }: Amount, carryOvers: Amount[]): boolean {
@@ -140,7 +151,7 @@ function findUnlabelledTotal(candidates: Amount[]): Amount | undefined {
       const hasTotalWording =
         (hasLabel(amount, VAGUE_TOTAL_LABELS) &&
           !amount.label.includes('zwischen')) ||
-        VAGUE_TOTAL_SUFFIX_PATTERN.test(amount.textAfter);
+        matchesAny(amount.textAfter, VAGUE_TOTAL_SUFFIXES);
       return (
         hasTotalWording || sumCents(rowsAbove, row => row.value) === maxCents
       );
@@ -159,22 +170,13 @@ function followCalculation(total: Amount, amounts: Amount[]): Amount {
   let result = total;
   let runningCents = total.value;
   for (const row of laterRows) {
-    if (
-      matchesAny(row.label, [
-        ...DOWN_PAYMENT_LABELS,
-        ...ARREARS_LABELS,
-        ESTIMATE_PATTERN,
-        /skonto/,
-      ])
-    ) {
+    if (matchesAny(row.label, SETTLEMENT_LABELS)) {
       break;
-    } else if (
-      row.value === runningCents &&
-      !matchesAny(row.label, DEDUCTION_LABELS)
-    ) {
-      result = row;
-    } else if (matchesAny(row.label, DEDUCTION_LABELS)) {
+    }
+    if (matchesAny(row.label, DEDUCTION_LABELS)) {
       runningCents -= row.value;
+    } else if (row.value === runningCents) {
+      result = row;
     } else if (matchesAny(row.label, SURCHARGE_LABELS)) {
       runningCents += row.value;
     } else {
@@ -185,7 +187,7 @@ function followCalculation(total: Amount, amounts: Amount[]): Amount {
 }
 
 /** Undoes the effect of down payments and arrears, returning printed amounts only. */
-function removePayments(
+function restoreOriginalTotal(
   total: Amount,
   candidates: Amount[],
   amounts: Amount[],
@@ -193,13 +195,12 @@ function removePayments(
   const downPaymentCents = sumLabelledAmounts(amounts, DOWN_PAYMENT_LABELS);
   const arrearsCents = sumLabelledAmounts(amounts, ARREARS_LABELS);
   const originalCents = total.value + downPaymentCents - arrearsCents;
-  if (
-    candidates.some(
-      amount =>
-        amount.value === originalCents &&
-        hasLabel(amount, [...VAGUE_TOTAL_LABELS, /anteil$/]),
-    )
-  ) {
+  const isOriginalPrinted = candidates.some(
+    amount =>
+      amount.value === originalCents &&
+      hasLabel(amount, [...VAGUE_TOTAL_LABELS, /anteil$/]),
+  );
+  if (isOriginalPrinted) {
     return originalCents;
   }
   if (downPaymentCents === 0 || !hasLabel(total, BALANCE_LABELS)) {

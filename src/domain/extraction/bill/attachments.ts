@@ -1,45 +1,60 @@
+import { hasAmount } from '../amounts';
 import type { Line } from '../layout';
+import { matchesAny } from '../words';
 import { findBillAmount } from './amount';
 import { findInvoiceNumber } from './invoiceNumber';
 
+type Page = Line[];
+
 const HEADING_LINE_COUNT = 6;
-const ATTACHMENT_HEADING_PATTERN =
-  /^anlage\b|(eigen|fremd|praxis)-?labor|labor(rechnung|beleg)|dental-?(labor|technik|studio|keramik)|zahntechni|materialbeleg/;
-const PAYMENT_SLIP_PATTERN =
-  /sepa-ueberweisung|zahlschein|ueberweisungstraeger/;
+const ATTACHMENT_HEADINGS = [
+  /^anlage\b/,
+  /(eigen|fremd|praxis)-?labor/,
+  /laborrechnung|laborbeleg|materialbeleg/,
+  /dental-?(labor|technik|studio|keramik)|zahntechni/,
+];
+const PAYMENT_SLIP_HEADINGS = [
+  /sepa-ueberweisung|zahlschein|ueberweisungstraeger/,
+];
 
 /** Drops attached lab bills, which have their own total, date, number and account. */
 export function removeAttachments(lines: readonly Line[]): Line[] {
-  const billLines: Line[] = [];
-  let isInAttachment = false;
-  for (const pageIndex of new Set(lines.map(line => line.pageIndex))) {
-    const pageLines = lines.filter(line => line.pageIndex === pageIndex);
-    isInAttachment ||= isAttachmentStart(pageLines, billLines);
-    if (!isInAttachment || hasHeading(pageLines, PAYMENT_SLIP_PATTERN)) {
-      billLines.push(...pageLines);
-    }
-  }
-  return billLines;
-}
-
-function isAttachmentStart(pageLines: Line[], billLines: Line[]): boolean {
-  if (
-    !hasHeading(pageLines, ATTACHMENT_HEADING_PATTERN) &&
-    !hasOtherInvoiceNumber(pageLines, billLines)
-  ) {
-    return false;
-  }
-  // An agency's cover letter is followed by the doctor's bill with the same total.
-  const amountCents = findBillAmount(billLines);
-  return amountCents !== null && amountCents !== findBillAmount(pageLines);
-}
-
-function hasOtherInvoiceNumber(pageLines: Line[], billLines: Line[]): boolean {
-  const firstPageLines = billLines.filter(
-    line => line.pageIndex === billLines[0]?.pageIndex,
+  const pageIndexes = [...new Set(lines.map(line => line.pageIndex))];
+  const pages = pageIndexes.map(pageIndex =>
+    lines.filter(line => line.pageIndex === pageIndex),
   );
-  const invoiceNumber = findInvoiceNumber(firstPageLines);
-  const pageInvoiceNumber = findInvoiceNumber(pageLines);
+  const billPageCount = countBillPages(pages);
+  return pages
+    .filter(
+      (page, index) =>
+        index < billPageCount || hasHeading(page, PAYMENT_SLIP_HEADINGS),
+    )
+    .flat();
+}
+
+function countBillPages([firstPage = [], ...laterPages]: Page[]): number {
+  const invoiceNumber = findInvoiceNumber(firstPage);
+  let amountCents: number | null = null;
+  let unsearchedLines = firstPage;
+  for (const [index, page] of laterPages.entries()) {
+    if (isDocumentStart(page, invoiceNumber)) {
+      amountCents ??= findBillAmount(unsearchedLines);
+      // An agency's cover letter is followed by the doctor's bill with the same total.
+      if (amountCents !== null && amountCents !== findBillAmount(page)) {
+        return index + 1;
+      }
+      unsearchedLines = [];
+    }
+    unsearchedLines = [...unsearchedLines, ...page];
+  }
+  return laterPages.length + 1;
+}
+
+function isDocumentStart(page: Page, invoiceNumber: string | null): boolean {
+  if (hasHeading(page, ATTACHMENT_HEADINGS)) {
+    return true;
+  }
+  const pageInvoiceNumber = findInvoiceNumber(page);
   return (
     invoiceNumber !== null &&
     pageInvoiceNumber !== null &&
@@ -47,8 +62,8 @@ function hasOtherInvoiceNumber(pageLines: Line[], billLines: Line[]): boolean {
   );
 }
 
-function hasHeading(pageLines: Line[], pattern: RegExp): boolean {
-  return pageLines
+function hasHeading(page: Page, headings: RegExp[]): boolean {
+  return page
     .slice(0, HEADING_LINE_COUNT)
-    .some(({ text }) => pattern.test(text) && !/\d,\d\d/.test(text));
+    .some(line => matchesAny(line.text, headings) && !hasAmount(line));
 }

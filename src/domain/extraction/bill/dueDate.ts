@@ -12,45 +12,43 @@ import {
   type Match,
   selectByLabel,
 } from '../matches';
-import { normalizeText } from '../words';
+import { matchesAny, normalizeText } from '../words';
+import {
+  isDiscountDeadline,
+  isPaymentDeadline,
+  isStatutoryDeadline,
+} from './paymentSentence';
 
 const DUE_DATE_LABELS = [
-  /\b(faellig|zahlbar|zu zahlen|due date|valuta)( (ohne abzug|netto|am|bis|zum|spaetestens))*$/,
-  /\b(faelligkeit(sdatum|stermin|stag)?|zahl(ungs)?(ziel|termin|frist|tag|eingang))( (ist|endet|der|am|bis|zum))*$/,
-  /^(frist|bis wann\??)$/,
+  /\b(faellig|zahlbar|zu zahlen)( (ohne abzug|netto|am|bis|zum|spaetestens))*$/, // "zahlbar netto bis zum"
+  /\bfaelligkeit(sdatum|stermin|stag)?( (ist|der|am|bis|zum))*$/,
+  /\bzahl(ungs)?(ziel|termin|frist|tag|eingang)( (ist|endet|der|am|bis|zum))*$/, // "Zahlungsfrist endet am"
+  /^frist$|\bdue date$/,
 ];
 
 /** These need a sentence about payment, as they also introduce treatment periods. */
 const DEADLINE_LABELS = [
-  /(?<!\d\.\d{1,4}\.? )\bbis( zum| einschliesslich)?$/,
+  /\b(?<!\d\.\d{1,4}\.? )bis( zum| einschliesslich)?$/, // not "01.03. bis"
   /\b(spaetestens|spaet)( am| zum)?$/,
   /\b(zahlung|ueberweisung) (zum|vor dem)$/,
 ];
 
-const PAYMENT_PATTERN =
-  /\b(be|ein|rest)?zahl|ueberweis|begleich|ausgleich|auszugleichen|faellig|entricht|regulier|konto\b|betrag|\bnetto\b|ohne abzug|geldeingang/;
-const OTHER_DEADLINE_PATTERN =
-  /einw(a|ae|e)nd|widerspruch|reklam|umtausch|rueckgabe|\brate|teilzahlung|gueltig|garantie|einreich|einzureichen/;
-/** The statutory default clause (§ 286 BGB) is not the payment term. */
-const DEFAULT_CLAUSE_PATTERN = /^(?!.*(sonst|andernfalls|danach)).*verzug/;
-const DISCOUNT_AFTER_PATTERN =
-  /^((?!netto|ohne abzug)[^,;\d])*[\d,]+ ?% skonto/;
-const DISCOUNT_BEFORE_PATTERN = /skonto((?!netto|ohne abzug|oder)[^,;.\d])*$/;
-
-/** A full stop after a whole word, which excludes most abbreviations. */
-const SENTENCE_END_PATTERN =
-  /(?<=[a-z]{5}|\b(?:an|ab|zu|ein|aus|uns|dank)|\d{4})[.!] /;
+// The two sides of the date in "ist am 16.03.2026 ohne Abzug fällig".
+const PREPOSITION_LABELS = [/\b(am|zum)$/];
+const DUE_SUFFIX_PATTERN = /^(ohne abzug |zur zahlung )*(faellig|zu zahlen)/;
 
 /** The word before a time unit, or the last word of a line, as the unit may wrap. */
 const TERM_COUNT_PATTERN =
   /\b[\da-zäöüß]+(?=[ -](?:kalender|tag|tg|woche|monat)|$)/gi;
-const TERM_UNIT_PATTERN = /^[^ -]+[ -](?:kalender)?(tag|tg|woche|monat)/i;
+const TERM_UNIT_PATTERN = /^[^ -]+[ -](?:kalender)?(tag|tg|woche|monat)/i; // "14 Tage"
 const TERM_LABELS = [
-  /\b(innerhalb|innerh|binnen|in|spaetestens|frist)( (von|v|der|den|naechsten|kommenden))*$/,
-  /\b(zahlungs[a-z]+|zahlbar|zahlung|faellig(keit)?|ziel|netto)( von| betraegt| nach)?$/,
+  /\b(innerhalb|innerh|binnen|in|spaetestens|frist)( (von|v|der|den|naechsten|kommenden))*$/, // "in den nächsten"
+  /\b(zahlungs[a-z]+|zahlbar|zahlung|faellig(keit)?|ziel|netto)( von| betraegt| nach)?$/, // "Zahlungsziel beträgt"
 ];
-const TERM_SUFFIX_PATTERN =
-  /^\S+ (netto|rein netto|ohne abzug|(nach|ab) (dem )?(rechnung|erhalt|zugang))/;
+const TERM_SUFFIXES = [
+  /^\S+ (netto|rein netto|ohne abzug)/, // "Tage netto"
+  /^\S+ (nach|ab) (dem )?(rechnung|erhalt|zugang)/, // "Tage nach Erhalt"
+];
 
 const NUMBER_WORDS = new Map(
   Object.entries({
@@ -96,10 +94,11 @@ export function findDueDate(
 
 function isDueDateInSentence(date: Match<CalendarDate>): boolean {
   const isFollowedByDue =
-    hasLabel(date, [/\b(am|zum)$/]) &&
-    /^(ohne abzug |zur zahlung )*(faellig|zu zahlen)/.test(date.textAfter);
+    hasLabel(date, PREPOSITION_LABELS) &&
+    DUE_SUFFIX_PATTERN.test(date.textAfter);
   return (
-    isFollowedByDue || (hasLabel(date, DEADLINE_LABELS) && isAboutPayment(date))
+    isFollowedByDue ||
+    (hasLabel(date, DEADLINE_LABELS) && isPaymentDeadline(date))
   );
 }
 
@@ -109,17 +108,18 @@ function findTermEndDate(
 ): CalendarDate | null {
   const terms = findMatches(lines, TERM_COUNT_PATTERN, (result, cell) => {
     const unit = TERM_UNIT_PATTERN.exec(getTextFrom(cell, result.index))?.[1];
-    return addTerm(billDate, result[0], unit ?? '');
+    return unit === undefined ? undefined : addTerm(billDate, result[0], unit);
   })
     .filter(
       term =>
-        hasLabel(term, TERM_LABELS) || TERM_SUFFIX_PATTERN.test(term.textAfter),
+        hasLabel(term, TERM_LABELS) ||
+        matchesAny(term.textAfter, TERM_SUFFIXES),
     )
     .filter(
       term =>
-        isAboutPayment(term) &&
+        isPaymentDeadline(term) &&
         !isDiscountDeadline(term) &&
-        !DEFAULT_CLAUSE_PATTERN.test(getSentence(term)),
+        !isStatutoryDeadline(term),
     );
   return getUniqueValue(terms);
 }
@@ -146,34 +146,4 @@ function addTerm(
     default:
       return undefined;
   }
-}
-
-function isAboutPayment(match: Match<CalendarDate>): boolean {
-  const sentence = getSentence(match);
-  return (
-    PAYMENT_PATTERN.test(`${getLastSentence(match.label)} ${sentence}`) &&
-    !OTHER_DEADLINE_PATTERN.test(sentence)
-  );
-}
-
-function isDiscountDeadline({
-  label,
-  textAfter,
-}: Match<CalendarDate>): boolean {
-  return (
-    DISCOUNT_BEFORE_PATTERN.test(label) ||
-    DISCOUNT_AFTER_PATTERN.test(textAfter)
-  );
-}
-
-function getSentence({ wrappedLabel, textAfter }: Match<CalendarDate>): string {
-  const start = getLastSentence(wrappedLabel);
-  const [end = ''] = textAfter.startsWith('.')
-    ? []
-    : textAfter.split(SENTENCE_END_PATTERN);
-  return `${start} ${end}`;
-}
-
-function getLastSentence(text: string): string {
-  return text.split(SENTENCE_END_PATTERN).pop() ?? '';
 }

@@ -6,14 +6,22 @@ import { matchesAny } from '../words';
 /** A country code with check digits, or one letter in a box of a payment slip. */
 const IBAN_START_PATTERN = /[A-Z] ?[A-Z](?= ?\d ?\d)|^[A-Z]$/g;
 
-/** Accounts for other purposes, and the patient's own account in a direct debit. */
 const OTHER_ACCOUNT_LABELS = [
-  /spende|foerderverein|barbetrag|taschengeld|nicht mehr|\b(alte|bisherige)s? (konto|bankverbindung|iban)/,
-  /\bihre?[mrs]? (konto|iban|bankverbindung|girokonto)|lastschrift|mandat|\bkaeufer|abgebucht|eingezogen|zahlungspflichtige|\bzahler/,
+  // Accounts for other purposes
+  /spende|foerderverein|barbetrag|taschengeld/,
+  // Closed accounts
+  /nicht mehr|\b(alte|bisherige)s? (konto|bankverbindung|iban)/,
+  // The patient's own account in a direct debit
+  /\bihre?[mrs]? (konto|iban|bankverbindung|girokonto)/,
+  /lastschrift|mandat|abgebucht|eingezogen/,
+  /zahlungspflichtige|\bzahler|\bkaeufer/,
 ];
 const PAYMENT_ACCOUNT_LABELS = [
   /ueberweis|zahlbar|zahlung|zahlen|empfaenger|\bneue/,
 ];
+
+/** Text before an earlier IBAN in the label describes that account. */
+const EARLIER_ACCOUNT_PATTERN = /^.*[a-z]{2}\d\d[\d ]{12,}/;
 
 /** Prefers the account in the payment request to those in the letterhead or footer. */
 export function findIban(lines: readonly Line[]): string | null {
@@ -50,11 +58,7 @@ function parseIban(text: string): string | undefined {
 
 function isOtherAccount({ cell, label, wrappedLabel }: Match<string>): boolean {
   const labels = cell.textAbove.endsWith('.') ? [label] : [label, wrappedLabel];
-  // Text before an earlier account number describes that account.
   return labels.some(text =>
-    matchesAny(
-      text.replace(/^.*[a-z]{2}\d\d[\d ]{12,}/, ''),
-      OTHER_ACCOUNT_LABELS,
-    ),
+    matchesAny(text.replace(EARLIER_ACCOUNT_PATTERN, ''), OTHER_ACCOUNT_LABELS),
   );
 }

@@ -6,7 +6,12 @@ import {
   type Match,
   selectByLabel,
 } from '../matches';
-import { findNames, normalizeText } from '../words';
+import {
+  findNames,
+  joinAlternatives,
+  matchesAny,
+  normalizeText,
+} from '../words';
 
 export interface NamedProfile {
   id: string;
@@ -14,9 +19,14 @@ export interface NamedProfile {
 }
 
 /** Capitalized words that precede a name without being part of it. */
-const NON_NAME_PATTERN =
-  /(?:Pat|Patient(?:in|en)?|Bewohner(?:in)?|Klient(?:in)?|Kund(?:e|in)|Person|Name|Kind(?:es)?|Tochter|Sohn(?:es)?|Ihre?[mnrs]?|Für|Behandlung|Aufenthalt|Untersuchung|Betreuung|Versorgung|Herrn?|Frau|Geb|Geburtsdatum)\b/;
-const NAME_WORD = `(?!${NON_NAME_PATTERN.source})[A-ZÀ-ÞĀ-ž][A-Za-zÀ-ž-]+`;
+const NON_NAME_WORD = joinAlternatives([
+  /Pat|Patient(in|en)?|Bewohner(in)?|Klient(in)?|Kunde|Kundin|Person|Name/,
+  /Herrn?|Frau|Kind(es)?|Tochter|Sohn(es)?|Ihre?[mnrs]?|Für/,
+  /Behandlung|Aufenthalt|Untersuchung|Betreuung|Versorgung/,
+  /Geb|Geburtsdatum/,
+]);
+const NAME_WORD = `(?!${NON_NAME_WORD}\\b)[A-ZÀ-ÞĀ-ž][A-Za-zÀ-ž-]+`;
+/** "Lena von Berg" or "Musterfrau, Lena". */
 const NAME_PATTERN = new RegExp(
   `(?<![A-Za-zÀ-ž])${NAME_WORD}(?:,? (?:von |van |de )?${NAME_WORD})*`,
   'g',
@@ -25,21 +35,31 @@ const NAME_PATTERN = new RegExp(
 /** In order of precedence. */
 const PATIENT_RULES: LabelRule[] = [
   [
-    /\b(pat|patient(en|in|\/-?in|enname)?|behandelte(r| person)?|behandelt wurde)( herrn?| frau)?$/,
-    /\b(bewohner|klient|leistungsempfaenger|(fahr)?gast|pflegebeduerftiger?)(\/?in)?( herrn?| frau)?$/,
-    /\b(tochter|sohn(es)?|kind(es)?|ehe(frau|mann(es)?)|(befoerderte|untersuchte|versorgte|betreute) person)$/,
+    /\b(pat|patient(en|in|\/-?in|enname)?)( herrn?| frau)?$/, // "Patient/-in: Frau"
+    /\bbehandelt(er?|e person| wurde)( herrn?| frau)?$/,
+    /\b(bewohner|klient|leistungsempfaenger)(\/?in)?( herrn?| frau)?$/,
+    /\b(gast|fahrgast|pflegebeduerftiger?)( herrn?| frau)?$/,
+    /\b(tochter|sohn(es)?|kind(es)?|ehefrau|ehemann(es)?)$/,
+    /\b(befoerderte|untersuchte|versorgte|betreute) person$/,
   ],
   [
-    /\b(behandlung|aufenthalt|leistungen|bemuehungen|untersuchung|betreuung|versorgung|rechnung) (von|bei|fuer)( herrn| frau)?$/,
+    /\b(behandlung|untersuchung|betreuung|versorgung) (von|bei|fuer)( herrn| frau)?$/,
+    /\b(aufenthalt|leistungen|bemuehungen|rechnung) (von|bei|fuer)( herrn| frau)?$/,
   ],
 ];
+/** These also precede other text, so they count only before the name of a profile. */
 const WEAK_PATIENT_LABELS = [
-  /\b(fuer|name|kunde|kundin|versicherter?( person)?|betrifft|betr)( herrn?| frau)?$/,
+  /\b(fuer|name|betrifft|betr)( herrn?| frau)?$/,
+  /\b(kunde|kundin|versicherter?|versicherte person)( herrn?| frau)?$/,
 ];
 
 const BIRTH_DATE_PATTERN = /^,? ?(geb|\*)/;
-const PROVIDER_PATTERN =
-  /\b(dr|prof|st|inh)\.|inhaber|hebamme|praxis|klinik|apotheke|(str\.|strasse|weg|platz|allee) \d/;
+/** A doctor or a street can have the same name as a profile. */
+const OTHER_NAME_PATTERNS = [
+  /\b(dr|prof|st|inh)\./,
+  /inhaber|hebamme|praxis|klinik|apotheke/,
+  /(str\.|strasse|weg|platz|allee) \d/,
+];
 
 /** Returns the id of the treated person, who is not always the addressee. */
 export function findPatientId(
@@ -76,10 +96,12 @@ function findPatientMentions(
       BIRTH_DATE_PATTERN.test(textAfter),
     ),
     profileMentions.filter(mention => hasLabel(mention, WEAK_PATIENT_LABELS)),
-    profileMentions.filter(
-      ({ cell }) =>
-        !PROVIDER_PATTERN.test(normalizeText(cell.text.replace(/,.*/, ''))),
-    ),
+    profileMentions.filter(mention => !isOtherName(mention)),
   ];
   return groups.find(group => group.length > 0) ?? [];
+}
+
+function isOtherName({ cell }: Match<string>): boolean {
+  const [firstClause = ''] = cell.text.split(',');
+  return matchesAny(normalizeText(firstClause), OTHER_NAME_PATTERNS);
 }

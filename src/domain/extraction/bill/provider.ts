@@ -1,25 +1,52 @@
+import { hasAmount } from '../amounts';
 import { type Cell, isItemHeader, type Line } from '../layout';
 import { hasAllWords, matchesAny, normalizeText, splitWords } from '../words';
 
 const LETTERHEAD_LINE_COUNT = 12;
 const FOOTER_LINE_COUNT = 5;
 const MAX_NAME_LENGTH = 80;
+const MIN_HEADING_FONT_SIZE = 11.5;
+
+const AGENCY_PATTERNS = [
+  /verrechnung|rechenzentrum|\bpvs\b/,
+  /abrechnungs(stelle|dienst|gesellschaft|zentrum)/,
+];
 
 const PROVIDER_PATTERNS = [
-  /praxis|klinik|krankenhaus|hospital|zentrum|institut|labor|apotheke|\bmvz\b|aerzte|logie\b/,
-  /optik|brillen|akustik|hoergeraet|sanitaetshaus|therapie|physio|paedie|pathie|hebamme/,
-  /pflege(dienst|heim|team)|senioren|sozialstation|rettungsdienst|krankentransport/,
-  /verrechnung|abrechnungs(stelle|dienst)|\b(pvs|g?gmbh|ag|kg|gbr|ohg)\b|\be\. ?[kv]\.|\b(dr|dres|prof|dipl)\./,
+  ...AGENCY_PATTERNS,
+  /praxis|aerzte|\bmvz\b|logie\b/,
+  /klinik|krankenhaus|hospital|zentrum|institut|labor/,
+  /apotheke|optik|brillen|akustik|hoergeraet|sanitaetshaus/,
+  /therapie|physio|paedie|pathie|hebamme/,
+  /pflege(dienst|heim|team)|senioren|sozialstation/,
+  /rettungsdienst|krankentransport/,
+  /\b(g?gmbh|ag|kg|gbr|ohg)\b|\be\. ?[kv]\./, // legal forms
+  /\b(dr|dres|prof|dipl)\./,
 ];
 
+/** Text in a letterhead that is not the sender's name. */
 const OTHER_TEXT_PATTERNS = [
-  /((?<!ab|ver)rechnung|kostenabrechnung|^abrechnung|liquidation|honorarnote|quittung|bescheid|beleg|erinnerung)(s-?(nr|nummer|datum|betrag))?\b/,
-  /^(herrn?|frau|familie|an|sehr|liebe|patient(in)?|seite|kopie|original|duplikat|datum|tel|iban|fuer)\b/,
-  /im auftrag|einsender|ueberweis|verordn|behandl|leistungen|bank\b(?! gmbh)|sparkasse|[:@]|www\.|\d{3}|\d\.\d/,
-  /^((fach)?(zahn)?(arzt|aerztin|aerzte)|chef(arzt|aerztin)) (fuer|der)\b/,
+  // The title and its labels, but not an agency such as "Chefarzt-Abrechnung GmbH"
+  /(?<!ab|ver)rechnung(s-?(nr|nummer|datum|betrag))?\b/,
+  /(^|kosten|honorar|end)abrechnung(s-?(nr|nummer|datum))?\b/,
+  /(liquidation|honorarnote|quittung|bescheid|beleg|erinnerung)(s-?(nr|nummer|datum))?\b/,
+  /^(seite|kopie|original|duplikat|datum)\b/,
+  // The addressee and the salutation
+  /^(herrn?|frau|familie|an|fuer|sehr|liebe|patient(in)?)\b/,
+  // Sentences
+  /\b(sie|ihre?|wir|wurde|erfolgt|durch)\b/,
+  // Other doctors and the subject line
+  /im auftrag|einsender|ueberweis|verordn|behandl|leistungen/,
+  // Addresses, contact details and accounts
+  /(str\.|strasse|weg|platz|allee|gasse|ring) \d/,
+  /^(tel|iban)\b|bank\b|sparkasse|[:@]|www\.|\d{3}|\d\.\d/,
+  // "Fachärztin für Allgemeinmedizin"
+  /^(fach|chef)?(zahn)?(arzt|aerztin|aerzte) (fuer|der)\b/,
 ];
 
-/** What follows the name in a one-line address. */
+const SENDER_LABEL_PATTERN =
+  /^(Rechnungssteller(in)?|Leistungserbringer(in)?|Absender|Abs\.): /;
+/** What follows the name in "Löwen-Apotheke · Markt 1". */
 const NAME_END_PATTERN = / ?[·•|,] | [-*/] (?=.*\d)/;
 
 /** Titles and legal forms, which users often leave out or add. */
@@ -39,10 +66,7 @@ export function findProvider(
   }
   return (
     findKnownProvider(getSenderName(cell), knownProviders) ??
-    findKnownProvider(
-      `${cell.textAbove} ${cell.text} ${cell.textBelow}`,
-      knownProviders,
-    ) ??
+    findKnownProvider(getSenderBlock(cell), knownProviders) ??
     getSenderName(cell)
   );
 }
@@ -54,22 +78,31 @@ function findSenderCell(pageLines: Line[]): Cell | undefined {
     tableIndex < 0 ? topLines : topLines.slice(0, tableIndex),
   );
   const footerCells = listNameCells(pageLines.slice(-FOOTER_LINE_COUNT));
-  const [largestCell, secondCell] = letterheadCells;
+  return (
+    findCell(letterheadCells, AGENCY_PATTERNS) ??
+    findHeading(letterheadCells) ??
+    findCell([...letterheadCells, ...footerCells], PROVIDER_PATTERNS)
+  );
+}
+
+function findCell(cells: Cell[], patterns: RegExp[]): Cell | undefined {
+  return cells.find(cell => matchesAny(normalizeText(cell.text), patterns));
+}
+
+/** Returns the cell in the largest type, if it is the only one and has several words. */
+function findHeading([largestCell, secondCell]: Cell[]): Cell | undefined {
   const isHeading =
     largestCell !== undefined &&
     largestCell.text.includes(' ') &&
-    largestCell.fontSize > (secondCell?.fontSize ?? Infinity);
-  return isHeading
-    ? largestCell
-    : [...letterheadCells, ...footerCells].find(cell =>
-        matchesAny(normalizeText(cell.text), PROVIDER_PATTERNS),
-      );
+    largestCell.fontSize >= MIN_HEADING_FONT_SIZE &&
+    largestCell.fontSize > (secondCell?.fontSize ?? 0);
+  return isHeading ? largestCell : undefined;
 }
 
 /** Returns the cells that can be a sender's name, largest type first. */
 function listNameCells(lines: Line[]): Cell[] {
   return lines
-    .filter(line => !/\d,\d\d/.test(line.text))
+    .filter(line => !hasAmount(line))
     .flatMap(line => line.cells)
     .filter(cell => {
       const name = normalizeText(getSenderName(cell));
@@ -85,7 +118,18 @@ function listNameCells(lines: Line[]): Cell[] {
 }
 
 function getSenderName({ text }: Cell): string {
-  return text.split(NAME_END_PATTERN)[0] ?? text;
+  const [name = ''] = text
+    .replace(SENDER_LABEL_PATTERN, '')
+    .split(NAME_END_PATTERN);
+  return name;
+}
+
+/** A name can span several lines, such as a practice above its doctor. */
+function getSenderBlock({ textAbove, text, textBelow }: Cell): string {
+  const adjacentNames = [textAbove, textBelow].filter(
+    name => !matchesAny(normalizeText(name), OTHER_TEXT_PATTERNS),
+  );
+  return [text, ...adjacentNames].join(' ');
 }
 
 function findKnownProvider(

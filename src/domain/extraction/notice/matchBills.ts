@@ -27,6 +27,9 @@ interface Pairing {
   score: number;
 }
 
+/** What an entry can claim. `null` is the whole bill. */
+const BILL_PARTS = ['health', 'care', null] as const;
+
 /** Each criterion outweighs all later ones together. */
 const SCORES = { date: 8, person: 4, awaiting: 2, expectedShare: 1 };
 
@@ -38,7 +41,9 @@ export function matchBills(
   const entries = mergeSplitEntries(printedEntries, bills);
   const pairings = selectPairings(
     entries.flatMap(entry =>
-      bills.flatMap(bill => listPairings(entry, bill, payer)),
+      bills
+        .filter(bill => hasBillAmount(entry, bill))
+        .flatMap(bill => listPairings(entry, bill, payer)),
     ),
   );
   return entries.flatMap(entry => {
@@ -62,13 +67,16 @@ function mergeSplitEntries(
   entries: NoticeEntry[],
   bills: readonly CandidateBill[],
 ): NoticeEntry[] {
+  const unmatchedEntries = new Set(
+    entries.filter(entry => !hasKnownAmount(entry, bills)),
+  );
   let mergedEntries = entries;
   for (const bill of bills) {
     const parts = mergedEntries.filter(
       entry =>
+        unmatchedEntries.has(entry) &&
         hasBillDate(entry, bill) &&
-        !hasOtherPerson(entry, bill) &&
-        !hasKnownAmount(entry, bills),
+        !hasOtherPerson(entry, bill),
     );
     const [firstPart] = parts;
     if (
@@ -90,26 +98,28 @@ function mergeSplitEntries(
   return mergedEntries;
 }
 
-/** Returns the parts of `bill` that equal the claimed amount. `null` is the whole bill. */
-function listMatchingParts(
-  { claimedCents }: NoticeEntry,
+function getPartCents(
   bill: CandidateBill,
-): (CarePart | null)[] {
-  const parts: [CarePart | null, number | null][] = [
-    ['health', bill.careHealthCents],
-    ['care', bill.careCareCents],
-    [null, bill.amountCents],
-  ];
-  return parts
-    .filter(([, cents]) => cents === claimedCents)
-    .map(([carePart]) => carePart);
+  carePart: CarePart | null,
+): number | null {
+  if (carePart === null) {
+    return bill.amountCents;
+  }
+  return carePart === 'health' ? bill.careHealthCents : bill.careCareCents;
 }
 
 function hasKnownAmount(
   entry: NoticeEntry,
   bills: readonly CandidateBill[],
 ): boolean {
-  return bills.some(bill => listMatchingParts(entry, bill).length > 0);
+  return bills.some(bill => hasBillAmount(entry, bill));
+}
+
+function hasBillAmount(
+  { claimedCents }: NoticeEntry,
+  bill: CandidateBill,
+): boolean {
+  return BILL_PARTS.some(part => getPartCents(bill, part) === claimedCents);
 }
 
 function listPairings(
@@ -132,7 +142,9 @@ function listPairings(
     (entry.profileNames.includes(bill.profileName) ? SCORES.person : 0) +
     (isAwaiting ? SCORES.awaiting : 0) +
     (hasExpectedShare ? SCORES.expectedShare : 0);
-  return listMatchingParts(entry, bill).map(carePart => ({
+  return BILL_PARTS.filter(
+    part => getPartCents(bill, part) === entry.claimedCents,
+  ).map(carePart => ({
     entry,
     bill,
     carePart,
@@ -155,25 +167,22 @@ function hasOtherPerson(
 
 /** Assigns greedily by score, using each entry and each part of a bill once. */
 function selectPairings(pairings: Pairing[]): Pairing[] {
-  const [best] = [...pairings].sort(
+  const selectedPairings: Pairing[] = [];
+  let openPairings = [...pairings].sort(
     (first, second) => second.score - first.score,
   );
-  if (best === undefined) {
-    return [];
-  }
-  const otherPairings = pairings.filter(({ entry }) => entry !== best.entry);
-  if (isAmbiguous(best, pairings)) {
-    return selectPairings(otherPairings);
-  }
-  return [
-    best,
-    ...selectPairings(
-      otherPairings.filter(
+  while (openPairings[0] !== undefined) {
+    const best = openPairings[0];
+    if (!isAmbiguous(best, openPairings)) {
+      selectedPairings.push(best);
+      openPairings = openPairings.filter(
         ({ bill, carePart }) =>
           bill !== best.bill || carePart !== best.carePart,
-      ),
-    ),
-  ];
+      );
+    }
+    openPairings = openPairings.filter(({ entry }) => entry !== best.entry);
+  }
+  return selectedPairings;
 }
 
 /** A tie between bills is harmless if the notice has an entry for each of them. */

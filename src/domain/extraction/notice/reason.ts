@@ -1,15 +1,18 @@
-import { joinCells, type Line } from '../layout';
-import { joinWrappedText, type Match } from '../matches';
+import { joinCells, type Line, MIN_TABLE_COLUMN_COUNT } from '../layout';
+import type { Match } from '../matches';
+import { joinWrappedText } from '../words';
 
 const MAX_REASON_LENGTH = 500;
 const MAX_CONTINUATION_LINE_COUNT = 3;
 
 /** "A", "K2", "101" or "*". */
 const CODE_PATTERN = /^([A-Z]{0,2}\d{1,4}|[A-Za-z]|\*+)$/;
+/** Captures the code and the text of "K2 Text", "1) Text" or "Hinweis A: Text". */
 const FOOTNOTE_PATTERN =
   /^(?:Hinweis |Zu |Nr\. )*[([]?([A-Za-z\d*]+)[)\].:]*(?: [=-])? (\D.*)$/;
 const INLINE_REASON_PATTERN =
   /^(?:Hinweis|Grund|Begründung|Erläuterung|Anmerkung): (.+)$/;
+const UP_TO_LAST_AMOUNT_PATTERN = /^.*\d,\d\d ?(€|EUR|Euro)?/;
 
 /**
  * Returns the explanation beside `reimbursed`, in the line below it or in the
@@ -21,7 +24,8 @@ export function findReason(
 ): string {
   const laterLines = lines.slice(line.index + 1);
   const remark = joinCells(line.cells.slice(line.cells.indexOf(cell)))
-    .replace(/^.*\d,\d\d ?(€|EUR|Euro)?/, '')
+    .replace(UP_TO_LAST_AMOUNT_PATTERN, '')
+    .replace(/^[-,]+/, '')
     .trim();
   const codes = remark.split(/[ ,;()[\]]+/).filter(code => code !== '');
 
@@ -43,10 +47,13 @@ function findInlineReason([line, ...laterLines]: Line[]): string {
 
 function findFootnote(lines: Line[], code: string): string {
   for (const [index, { cells }] of lines.entries()) {
+    // A table row can start with a row number that equals `code`.
+    if (cells.length >= MIN_TABLE_COLUMN_COUNT) {
+      continue;
+    }
     const [, lineCode, text = ''] =
       FOOTNOTE_PATTERN.exec(joinCells(cells)) ?? [];
-    // A line with more cells is a table row that starts with its row number.
-    if (lineCode === code && cells.length <= 2) {
+    if (lineCode === code) {
       return completeSentence(text, lines.slice(index + 1));
     }
   }

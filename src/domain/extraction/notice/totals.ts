@@ -1,6 +1,6 @@
 import { sumCents } from '../../money';
 import { getUniqueValue, type LabelRule, selectByLabel } from '../matches';
-import { normalizeText } from '../words';
+import { matchesAny, normalizeText } from '../words';
 import type { NoticeAmount } from './amountRoles';
 import type { NoticeEntry } from './entries';
 
@@ -13,15 +13,20 @@ export interface ExtractedWithholding {
 /** In order of precedence. */
 const PAYMENT_RULES: LabelRule[] = [
   [
+    // "Auszahlungsbetrag", "Überweisung an Sie"
     /\b(gesamt)?(auszahlung|ueberweisung|zahlung|zahl)(s?betrag|ssumme)?( (an sie|gesamt|insgesamt|betraegt|von))?$/,
-    /\b(auszuzahlender?|zu (zahlender?|ueberweisender)) (betrag|beihilfe)$/,
+    /\b(auszuzahlender?|zu zahlender?|zu ueberweisender) (betrag|beihilfe)$/,
   ],
   [
+    // "überweisen wir Ihnen den Betrag von"
     /\b(ueberweisen|zahlen|ueberwiesen|ausgezahlt)( (wir|ihnen|werden|wird|den|einen|betrag|in hoehe|von|insgesamt))*$/,
   ],
 ];
-const PAYMENT_SUFFIX_PATTERN =
-  /^(wird|werden|wurden?|haben wir)\b[^.]*(ueberwiesen|ausgezahlt)|^(ueberweisen wir|ueberwiesen|ausgezahlt)/;
+/** The rest of the sentence after the amount. */
+const PAYMENT_SUFFIXES = [
+  /^(wird|werden|wurden?|haben wir)\b[^.]*(ueberwiesen|ausgezahlt)/, // "wird auf Ihr Konto überwiesen"
+  /^(ueberweisen wir|ueberwiesen|ausgezahlt)/,
+];
 
 /** These can name the total before or after the deductible. */
 const TOTAL_PATTERN =
@@ -30,18 +35,22 @@ const TOTAL_PATTERN =
 const DEDUCTIBLE_PATTERN =
   /kostendaempf|selbstbe(halt|teil)|eigenbehalt|eigenbeteiligung|\bkdp\b/;
 /** Statements about the annual deductible that withhold nothing in this notice. */
-const DEDUCTIBLE_STATUS_PATTERN =
-  /bereits|bisher|verbleib|\brest|noch |jaehrlich|vereinbart|betraegt|\b(nach|vor) (abzug|selbst|kosten)|\bstand\b|offen/;
+const DEDUCTIBLE_STATUS_PATTERNS = [
+  /jaehrlich|vereinbart|betraegt/, // its size
+  /bereits|bisher|\bstand\b/, // the used part
+  /verbleib|\brest|noch |offen/, // the unused part
+  /\b(nach|vor) (abzug|selbst|kosten)/, // "Erstattung nach Selbstbehalt"
+];
+
+/** A year that is not part of a date or an amount. */
+const YEAR_PATTERN = /(?<![\d.])20\d\d(?!\d|,\d)/;
 
 export function findWithholdings(
   amounts: NoticeAmount[],
   entries: NoticeEntry[],
 ): ExtractedWithholding[] {
   const printedWithholdings = excludeEntries(amounts, entries).filter(
-    ({ value, label, line, cell }) =>
-      value > 0 &&
-      DEDUCTIBLE_PATTERN.test(/^\d{4}$/.test(label) ? line.text : label) &&
-      !DEDUCTIBLE_STATUS_PATTERN.test(`${label} ${normalizeText(cell.text)}`),
+    isWithholding,
   );
   // The cover letter often repeats in a sentence what the calculation lists.
   const listedWithholdings = printedWithholdings.filter(
@@ -76,7 +85,7 @@ export function findTotalPaid(
   return (
     getUniqueValue(selectByLabel(totals, PAYMENT_RULES)) ??
     getUniqueValue(
-      totals.filter(({ textAfter }) => PAYMENT_SUFFIX_PATTERN.test(textAfter)),
+      totals.filter(({ textAfter }) => matchesAny(textAfter, PAYMENT_SUFFIXES)),
     ) ??
     getUniqueValue(
       totals.filter(
@@ -84,6 +93,19 @@ export function findTotalPaid(
           value === balanceCents &&
           TOTAL_PATTERN.test(`${wrappedLabel} ${line.text}`),
       ),
+    )
+  );
+}
+
+function isWithholding({ value, label, line, cell }: NoticeAmount): boolean {
+  // In "Selbstbehalt | 2026 | 100,00", the cell to the left holds only the year.
+  const description = /^\d{4}$/.test(label) ? line.text : label;
+  return (
+    value > 0 &&
+    DEDUCTIBLE_PATTERN.test(description) &&
+    !matchesAny(
+      `${label} ${normalizeText(cell.text)}`,
+      DEDUCTIBLE_STATUS_PATTERNS,
     )
   );
 }
@@ -103,6 +125,6 @@ function excludeEntries(
 }
 
 function findYear(text: string): number | null {
-  const yearText = /(?<![\d.])20\d\d(?!\d|,\d)/.exec(text)?.[0];
+  const yearText = YEAR_PATTERN.exec(text)?.[0];
   return yearText === undefined ? null : Number(yearText);
 }

@@ -24,6 +24,7 @@ const GLYPH_SPACE_SCALE = 0.001;
 const DEFAULT_SIMPLE_WIDTH = 500;
 const DEFAULT_COMPOSITE_WIDTH = 1000;
 const MAX_CHARACTER_CODE = 0xffff;
+const MAX_UNICODE_MAP_BYTE_COUNT = 250_000;
 const SPACE_CODE = 32;
 
 /** Keeps a number with an undecodable digit from being read as a shorter one. */
@@ -66,7 +67,9 @@ const STANDARD_FONTS: [RegExp, FontNames][] = [
 ];
 
 export function createFontDecoder(font: OptionalObject): FontDecoder {
-  const textByCode = parseToUnicode(decodeStream(getEntry(font, 'ToUnicode')));
+  const textByCode = parseToUnicode(
+    decodeStream(getEntry(font, 'ToUnicode'), MAX_UNICODE_MAP_BYTE_COUNT),
+  );
   return getName(getEntry(font, 'Subtype')) === 'Type0'
     ? createCompositeDecoder(font, textByCode)
     : createSimpleDecoder(
@@ -82,11 +85,13 @@ function createSimpleDecoder(
   const firstCode = getNumber(getEntry(font, 'FirstChar')) ?? 0;
   const widths = getNumbers(getEntry(font, 'Widths'));
   const [scale = GLYPH_SPACE_SCALE] = getNumbers(getEntry(font, 'FontMatrix'));
+  const standardFont = selectStandardFont(font);
 
   return bytes =>
     Array.from(bytes, code => {
       const text = textByCode.get(code) ?? REPLACEMENT_CHARACTER;
-      const width = widths[code - firstCode] ?? getStandardWidth(font, text);
+      const width =
+        widths[code - firstCode] ?? getStandardWidth(standardFont, text);
       return {
         text,
         width: width * scale,
@@ -95,11 +100,15 @@ function createSimpleDecoder(
     });
 }
 
-function getStandardWidth(font: OptionalObject, text: string): number {
+function selectStandardFont(font: OptionalObject): FontNames {
   const baseName = getName(getEntry(font, 'BaseFont')) ?? '';
-  const fontName =
+  return (
     STANDARD_FONTS.find(([pattern]) => pattern.test(baseName))?.[1] ??
-    FontNames.Helvetica;
+    FontNames.Helvetica
+  );
+}
+
+function getStandardWidth(fontName: FontNames, text: string): number {
   const width = Font.load(fontName).getWidthOfGlyph(
     GLYPH_NAME_BY_TEXT.get(text) ?? '',
   );

@@ -11,23 +11,22 @@ export interface Glyph {
   fontSize: number;
 }
 
-/** `matrix` maps the glyph's em square to the page. `width` is in em. */
-export function createGlyph(
-  text: string,
-  width: number,
-  matrix: Matrix,
-): Glyph {
+/** The start of a string, on the axes of its glyphs. */
+interface TextOrigin extends Omit<Glyph, 'text' | 'right'> {
+  emWidth: number;
+}
+
+/** `matrix` maps the em square of the first glyph to the page. */
+export function getTextOrigin(matrix: Matrix): TextOrigin {
   const [a, b, c, d, x, y] = matrix;
   const angleDegrees =
     (Math.round((Math.atan2(b, a) * 180) / Math.PI) + 360) % 360;
   const angle = (angleDegrees * Math.PI) / 180;
-  const left = x * Math.cos(angle) + y * Math.sin(angle);
   return {
-    text,
     angleDegrees,
-    left,
-    right: left + width * Math.hypot(a, b),
+    left: x * Math.cos(angle) + y * Math.sin(angle),
     baseline: x * Math.sin(angle) - y * Math.cos(angle),
+    emWidth: Math.hypot(a, b),
     fontSize: Math.hypot(c, d),
   };
 }

@@ -12,6 +12,9 @@ const MIN_CELL_GAP = 0.95;
 const MIN_WORD_GAP = 0.14;
 const MAX_OVERPRINT_OFFSET = 0.1;
 
+/** The narrowest gap between columns, in widths of a space. */
+const MIN_COLUMN_GAP_SPACE_COUNT = 1.5;
+
 const MIN_LETTER_SPACED_GLYPH_COUNT = 5;
 const LETTER_SPACED_WORD_PATTERN =
   /(?<!\S)(?:[a-zäöüß] ){4,}[a-zäöüß](?![a-zäöüß])/gi;
@@ -22,7 +25,12 @@ export function groupGlyphs(glyphs: Glyph[]): TextLine[] {
   const sortedGlyphs = selectMainDirection(visibleGlyphs).sort(
     (first, second) => first.baseline - second.baseline,
   );
-  return splitGlyphs(sortedGlyphs, isLineBreak).map(createLine);
+  const spaces = glyphs.filter(
+    glyph => glyph.text.trim() === '' && measureWidth(glyph) > MIN_WORD_GAP,
+  );
+  return splitGlyphs(sortedGlyphs, isLineBreak).map(lineGlyphs =>
+    createLine(lineGlyphs, spaces),
+  );
 }
 
 /** Drops watermarks and margin notes that run across the body text. */
@@ -60,8 +68,15 @@ function isLineBreak(previous: Glyph, next: Glyph): boolean {
   return next.baseline - previous.baseline > MIN_LINE_DISTANCE * fontSize;
 }
 
-function isCellBreak(previous: Glyph, next: Glyph): boolean {
-  return measureGap(previous, next) > MIN_CELL_GAP;
+/** In a line with painted spaces, even a narrow gap without one separates columns. */
+function isCellBreak(previous: Glyph, next: Glyph, spaces: Glyph[]): boolean {
+  const gap = measureGap(previous, next);
+  const [space] = spaces;
+  const isNarrowColumnGap =
+    space !== undefined &&
+    gap > MIN_COLUMN_GAP_SPACE_COUNT * measureWidth(space) &&
+    !spaces.some(({ left }) => left > previous.left && left < next.left);
+  return isNarrowColumnGap || gap > MIN_CELL_GAP;
 }
 
 /** Some producers simulate bold type by painting each glyph several times. */
@@ -72,13 +87,22 @@ function isDistinctGlyph(previous: Glyph, next: Glyph): boolean {
   );
 }
 
+function measureWidth({ left, right, fontSize }: Glyph): number {
+  return (right - left) / fontSize;
+}
+
 function measureGap(previous: Glyph, next: Glyph): number {
   return (
     (next.left - previous.right) / Math.max(previous.fontSize, next.fontSize)
   );
 }
 
-function createLine(glyphs: GlyphGroup): TextLine {
+function createLine(glyphs: GlyphGroup, pageSpaces: Glyph[]): TextLine {
+  const { baseline, fontSize } = glyphs[0];
+  const spaces = pageSpaces.filter(
+    space =>
+      Math.abs(space.baseline - baseline) <= MIN_LINE_DISTANCE * fontSize,
+  );
   const sortedGlyphs = [...glyphs].sort(
     (first, second) => first.left - second.left,
   );
@@ -86,8 +110,10 @@ function createLine(glyphs: GlyphGroup): TextLine {
     ([glyph]) => glyph,
   );
   return {
-    baseline: glyphs[0].baseline,
-    cells: splitGlyphs(distinctGlyphs, isCellBreak).map(createCell),
+    baseline,
+    cells: splitGlyphs(distinctGlyphs, (previous, next) =>
+      isCellBreak(previous, next, spaces),
+    ).map(createCell),
   };
 }
 

@@ -38,8 +38,17 @@ export function getNumbers(object: OptionalObject): number[] {
   return getElements(object).map(element => getNumber(element) ?? 0);
 }
 
-export function decodeStream(object: OptionalObject): Uint8Array {
-  return object instanceof PDFRawStream
-    ? decodePDFRawStream(object).decode()
-    : new Uint8Array();
+/**
+ * Returns no bytes for a stream that exceeds `maxByteCount`, without inflating
+ * the rest of it.
+ */
+export function decodeStream(
+  object: OptionalObject,
+  maxByteCount: number,
+): Uint8Array {
+  if (!(object instanceof PDFRawStream)) {
+    return new Uint8Array();
+  }
+  const bytes = decodePDFRawStream(object).getBytes(maxByteCount + 1);
+  return bytes.length > maxByteCount ? new Uint8Array() : new Uint8Array(bytes);
 }

@@ -6,14 +6,10 @@ import {
   PDFArray,
   type PDFPage,
 } from '@cantoo/pdf-lib';
-import { createFontDecoder, type FontDecoder } from './fontDecoder';
-import {
-  createMatrix,
-  IDENTITY_MATRIX,
-  type Matrix,
-  multiplyMatrices,
-  translateMatrix,
-} from './matrix';
+import { createFontDecoder } from './fontDecoder';
+import type { Glyph } from './glyph';
+import { createInterpreter, type Interpreter } from './interpreter';
+import { createMatrix, multiplyMatrices, translateMatrix } from './matrix';
 import {
   decodeStream,
   getElements,
@@ -22,37 +18,11 @@ import {
   getNumbers,
   type OptionalObject,
 } from './pdfObjects';
-import { createGlyph, type Glyph } from './glyph';
-
-/** The parameters that the `q` operator saves and `Q` restores. */
-interface GraphicsState {
-  matrix: Matrix;
-  decodeText: FontDecoder;
-  fontSize: number;
-  characterSpacing: number;
-  wordSpacing: number;
-  horizontalScale: number;
-  leading: number;
-}
-
-interface Interpreter {
-  resources: OptionalObject;
-  state: GraphicsState;
-  stateStack: GraphicsState[];
-  textMatrix: Matrix;
-  lineMatrix: Matrix;
-  /** Shared between a page and its form XObjects. */
-  page: {
-    glyphs: Glyph[];
-    decoders: Map<OptionalObject, FontDecoder>;
-    formCount: number;
-    byteCount: number;
-  };
-}
+import { showText } from './showText';
 
 // These limits bound the time for one page, and end the recursion of cyclic forms.
 const MAX_FORM_COUNT = 200;
-const MAX_CONTENT_BYTE_COUNT = 1_000_000;
+const MAX_CONTENT_BYTE_COUNT = 500_000;
 
 /**
  * Interprets the text operators of `page`. pdf-lib's `extractContents` is not
@@ -60,22 +30,7 @@ const MAX_CONTENT_BYTE_COUNT = 1_000_000;
  * loses table columns, and it decodes every image.
  */
 export function readPageGlyphs(page: PDFPage): Glyph[] {
-  const interpreter: Interpreter = {
-    resources: page.node.Resources(),
-    state: {
-      matrix: IDENTITY_MATRIX,
-      decodeText: () => [],
-      fontSize: 0,
-      characterSpacing: 0,
-      wordSpacing: 0,
-      horizontalScale: 1,
-      leading: 0,
-    },
-    stateStack: [],
-    textMatrix: IDENTITY_MATRIX,
-    lineMatrix: IDENTITY_MATRIX,
-    page: { glyphs: [], decoders: new Map(), formCount: 0, byteCount: 0 },
-  };
+  const interpreter = createInterpreter(page.node.Resources());
   const contents = page.node.Contents();
   runStreams(
     interpreter,
@@ -85,17 +40,18 @@ export function readPageGlyphs(page: PDFPage): Glyph[] {
 }
 
 function runStreams(interpreter: Interpreter, streams: OptionalObject[]): void {
-  const parts = streams.flatMap(stream => [decodeStream(stream), '\n']);
-  const byteCount = parts.reduce((sum, part) => sum + part.length, 0);
-  if (interpreter.page.byteCount + byteCount > MAX_CONTENT_BYTE_COUNT) {
-    return;
-  }
-  interpreter.page.byteCount += byteCount;
+  const { page } = interpreter;
+  const parts = streams.flatMap(stream => {
+    const bytes = decodeStream(stream, MAX_CONTENT_BYTE_COUNT - page.byteCount);
+    page.byteCount += bytes.length;
+    return [bytes, '\n'];
+  });
   for (const operation of parseContentStream(mergeIntoTypedArray(...parts))) {
     runOperation(interpreter, operation);
   }
 }
 
+/** Applies one operator of ISO 32000-1, sections 8.4.4, 8.10, 9.3 and 9.4. */
 function runOperation(
   interpreter: Interpreter,
   { name, args }: ContentStreamOperation,
@@ -104,19 +60,19 @@ function runOperation(
   const numbers = args.filter(operand => typeof operand === 'number');
   const [first = 0, second = 0] = numbers;
   switch (name) {
-    case 'q':
+    case 'q': // save the graphics state
       interpreter.stateStack.push({ ...state });
       break;
-    case 'Q':
+    case 'Q': // restore it
       interpreter.state = interpreter.stateStack.pop() ?? state;
       break;
-    case 'cm':
+    case 'cm': // transform the coordinates
       state.matrix = multiplyMatrices(createMatrix(numbers), state.matrix);
       break;
-    case 'Do':
+    case 'Do': // paint an XObject
       runForm(interpreter, getResource(interpreter, 'XObject', args[0]));
       break;
-    case 'Tf':
+    case 'Tf': // set the font
       selectFont(interpreter, getResource(interpreter, 'Font', args[0]));
       state.fontSize = first;
       break;
@@ -132,30 +88,30 @@ function runOperation(
     case 'TL':
       state.leading = first;
       break;
-    case 'BT':
-    case 'Tm':
+    case 'BT': // begin text, with no operands and so the identity matrix
+    case 'Tm': // set the text matrix
       interpreter.lineMatrix = createMatrix(numbers);
       startLine(interpreter, 0, 0);
       break;
-    case 'TD':
+    case 'TD': // move to a new line and set the leading
       state.leading = -second;
       startLine(interpreter, first, second);
       break;
-    case 'Td':
+    case 'Td': // move to a new line
       startLine(interpreter, first, second);
       break;
-    case 'T*':
-    case "'":
+    case 'T*': // next line
+    case "'": // next line and show a string
       startLine(interpreter, 0, -state.leading);
       showText(interpreter, args[0]);
       break;
-    case '"':
+    case '"': // the same, with spacing
       state.wordSpacing = first;
       state.characterSpacing = second;
       runOperation(interpreter, { name: "'", args: args.slice(2) });
       break;
-    case 'Tj':
-    case 'TJ':
+    case 'Tj': // show a string
+    case 'TJ': // show strings with kerning
       showText(interpreter, args[0]);
       break;
   }
@@ -198,43 +154,4 @@ function runForm(interpreter: Interpreter, form: OptionalObject): void {
 function startLine(interpreter: Interpreter, x: number, y: number): void {
   interpreter.lineMatrix = translateMatrix(interpreter.lineMatrix, x, y);
   interpreter.textMatrix = interpreter.lineMatrix;
-}
-
-/** `operand` is a string, a kerning offset in 1/1000 em, or an array of both. */
-function showText(
-  interpreter: Interpreter,
-  operand?: ContentStreamOperand,
-): void {
-  if (Array.isArray(operand)) {
-    for (const element of operand) {
-      showText(interpreter, element);
-    }
-  } else if (typeof operand === 'number') {
-    advanceText(interpreter, (-operand / 1000) * interpreter.state.fontSize);
-  } else if (
-    typeof operand === 'object' &&
-    'bytes' in operand &&
-    operand.bytes instanceof Uint8Array
-  ) {
-    showString(interpreter, operand.bytes);
-  }
-}
-
-function showString(interpreter: Interpreter, bytes: Uint8Array): void {
-  const { page, state } = interpreter;
-  const { fontSize, horizontalScale, characterSpacing, wordSpacing } = state;
-  const fontMatrix = createMatrix([fontSize * horizontalScale, 0, 0, fontSize]);
-  for (const { text, width, hasWordSpacing } of state.decodeText(bytes)) {
-    const matrix = multiplyMatrices(interpreter.textMatrix, state.matrix);
-    page.glyphs.push(
-      createGlyph(text, width, multiplyMatrices(fontMatrix, matrix)),
-    );
-    const spacing = characterSpacing + (hasWordSpacing ? wordSpacing : 0);
-    advanceText(interpreter, width * fontSize + spacing);
-  }
-}
-
-function advanceText(interpreter: Interpreter, distance: number): void {
-  const x = distance * interpreter.state.horizontalScale;
-  interpreter.textMatrix = translateMatrix(interpreter.textMatrix, x, 0);
 }
