@@ -6,13 +6,11 @@ import {
   type PlannedPackage,
 } from '../../domain/export/planPackages';
 import type { Payer } from '../../domain/payer';
-import type { DocumentSummary } from '../../domain/records/document';
 import type { ProgressOptions } from '../../types/progress';
 import { assertNotCancelled } from '../../utils/cancellation';
 import { getIds } from '../../utils/collections';
 import { assertFeatureAvailable } from '../access';
 import type { ServiceContext } from '../context';
-import { readDocument } from '../documents/readDocument';
 import { writeToOutputDirectory } from './outputDirectory';
 import { createPackageTexts } from './packageIndex';
 import { getPackagePreview } from './packagePreview';
@@ -85,19 +83,13 @@ function writePackages(
     onProgress(completedStepIds.add(stepId).size / stepCount);
   }
 
-  async function readBytes({ id }: DocumentSummary): Promise<Uint8Array> {
-    const bytes = await readDocument(context, id);
-    completeStep(id);
-    return bytes;
-  }
-
   return writeToOutputDirectory(context.platform, async outputDirectory => {
     const job = {
       context,
       options,
       texts: createPackageTexts(),
       outputDirectory,
-      readBytes,
+      onDocumentRead: completeStep,
     };
     const paths: string[] = [];
     for (const plannedPackage of packages) {

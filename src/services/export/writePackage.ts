@@ -9,17 +9,23 @@ import {
   type PlannedPackage,
 } from '../../domain/export/planPackages';
 import type { DocumentSummary } from '../../domain/records/document';
+import { splitIntoBatches } from '../../utils/collections';
 import { getToday, type ServiceContext } from '../context';
+import { readDocument } from '../documents/readDocument';
 import { openPdfWriter } from '../pdf/openPdfWriter';
 import type { ExportTexts } from './exportTexts';
 import { buildPackageIndex, getPackageFileName } from './packageIndex';
+
+/** Overlaps the waits for storage and decryption. */
+const CONCURRENT_READ_COUNT = 10;
 
 interface PackageJob {
   context: ServiceContext;
   options: PackageOptions;
   texts: ExportTexts;
   outputDirectory: string;
-  readBytes: (document: DocumentSummary) => Promise<Uint8Array>;
+  /** Throws to cancel the job. */
+  onDocumentRead: (documentId: string) => void;
 }
 
 /** Resolves one path, or several if the finished file exceeded the limit. */
@@ -73,7 +79,8 @@ async function buildSingleDocumentPdf(
       return indexedBytes;
     }
   }
-  const documentBytes = await job.readBytes(document);
+  const documentBytes = await readDocument(job.context, document.id);
+  job.onDocumentRead(document.id);
   // An unchanged PDF keeps its size, its signature and its attachments.
   if (document.kind === 'pdf') {
     return documentBytes;
@@ -84,7 +91,7 @@ async function buildSingleDocumentPdf(
 }
 
 async function buildPackagePdf(
-  { context, options, texts, readBytes }: PackageJob,
+  { context, options, texts, onDocumentRead }: PackageJob,
   plannedPackage: PlannedPackage,
 ): Promise<Uint8Array> {
   const writer = await openPdfWriter();
@@ -99,8 +106,19 @@ async function buildPackagePdf(
       context.platform.loadFont,
     );
   }
-  for (const document of listDocuments(plannedPackage.parts)) {
-    await writer.appendDocument(document.kind, await readBytes(document));
+  const documents = listDocuments(plannedPackage.parts);
+  for (const batch of splitIntoBatches(documents, CONCURRENT_READ_COUNT)) {
+    const files = await Promise.all(
+      batch.map(async ({ id, kind }) => ({
+        id,
+        kind,
+        bytes: await readDocument(context, id),
+      })),
+    );
+    for (const { id, kind, bytes } of files) {
+      onDocumentRead(id);
+      await writer.appendDocument(kind, bytes);
+    }
   }
   return writer.saveBytes();
 }

@@ -1,4 +1,10 @@
-import { degrees, PageSizes, type PDFDocument } from '@cantoo/pdf-lib';
+import {
+  concatTransformationMatrix,
+  degrees,
+  drawObject,
+  PageSizes,
+  type PDFDocument,
+} from '@cantoo/pdf-lib';
 import { readExifOrientation } from '../../utils/exifOrientation';
 
 /** Adds an A4 page that shows `jpegBytes` upright, without recompressing it. */
@@ -18,11 +24,16 @@ export async function appendJpeg(
   const { isMirrored, clockwiseDegrees } = readExifOrientation(jpegBytes);
   const { width, height } = image.scaleToFit(page.getWidth(), page.getHeight());
   const signedWidth = isMirrored ? -width : width;
-  page.drawImage(image, {
-    x: (page.getWidth() - signedWidth) / 2,
-    y: (page.getHeight() - height) / 2,
-    width: signedWidth,
-    height,
-  });
+  const left = (page.getWidth() - signedWidth) / 2;
+  const bottom = (page.getHeight() - height) / 2;
+  const operators = [
+    concatTransformationMatrix(signedWidth, 0, 0, height, left, bottom),
+    drawObject(page.node.newXObject('Scan', image.ref)),
+  ];
+  // `drawImage` would start a compressor for these few bytes on every page.
+  const { context } = output;
+  page.node.addContentStream(
+    context.register(context.stream(operators.join('\n'))),
+  );
   page.setRotation(degrees(clockwiseDegrees));
 }

@@ -38,8 +38,17 @@ async function embedFont(
   output.registerFontkit(fontkit);
   const pdfFont = await output.embedFont(fontBytes, {
     subset: true,
-    // Tabular digits align the amounts of a column.
-    features: { tnum: true },
+    // Tabular digits align amounts. The disabled features only cost time here.
+    features: {
+      tnum: true,
+      kern: false,
+      mark: false,
+      mkmk: false,
+      ccmp: false,
+      liga: false,
+      calt: false,
+      locl: false,
+    },
   });
   const supportedCharacters = new Set(
     pdfFont.getCharacterSet().map(codePoint => String.fromCodePoint(codePoint)),
