@@ -116,7 +116,8 @@ describe('a refund', () => {
 
   async function listRisksOfNewBill(profileId: string) {
     const billId = await addBill(context, { profileId });
-    return (await getSubmissionPreview(context, [billId])).refundsAtRisk;
+    return (await getSubmissionPreview(context, [billId])).refundsAtRisk
+      .withHeldBills;
   }
 
   it('is at risk before the first insurer submission', async () => {
