@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { startWithBackup } from '../../store/startupThunks';
 import { IconButton } from '../common/IconButton';
@@ -16,19 +15,7 @@ export function RecoveryImport({ onBack }: Props) {
   const { t } = useTranslation(['backup', 'common']);
   const dispatch = useStoreDispatch();
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
+  useAndroidBackButton(onBack);
 
   return (
     <BackupImportFlow

@@ -159,7 +159,7 @@ describe('the total paid', () => {
 describe('the deductible', () => {
   it.each([
     ['Save these amounts', '€70.00'],
-    ['Save my amounts', '€20.00'],
+    ['Save as entered', '€20.00'],
   ])(
     'already subtracted from an item: "%s" stores %s',
     async (buttonName, expectedAmount) => {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -14,7 +14,7 @@ import {
   TriangleAlertIcon,
 } from '../../components/icons';
 import { SPACING } from '../../constants/layout';
-import { useBackButtonExit } from '../../hooks/useBackButtonExit';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useBiometryType } from '../../hooks/useBiometryType';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
@@ -40,7 +40,7 @@ export function LockScreen() {
   }
 
   // The hidden navigator would otherwise handle the button.
-  useBackButtonExit();
+  useAndroidBackButton(() => BackHandler.exitApp());
 
   const requestInitialUnlock = useEffectEvent(requestUnlock);
   useEffect(() => {

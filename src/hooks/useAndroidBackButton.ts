@@ -1,8 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted, Android's back button leaves the app instead of popping a screen. */
-export function useBackButtonExit(): void {
+/** For a screen outside the navigator. The screen that mounted last receives the press. */
+export function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
@@ -10,7 +12,7 @@ export function useBackButtonExit(): void {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        BackHandler.exitApp();
+        handlePress();
         return true;
       },
     );
