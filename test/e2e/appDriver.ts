@@ -26,12 +26,13 @@ export function createAppDriver(
   page: Page,
   { locale, demoSetup, screenshotDirectory }: DriverOptions,
 ) {
-  /** Looks inside the open sheet, if there is one. */
+  /** The open sheet, if there is one, else the screen. */
+  const activeLayer = page.locator(
+    '[role=dialog], body:not(:has([aria-modal])) > main',
+  );
+
   function getControl(name: Name, role: ControlRole = 'button'): Locator {
-    const scope = page.locator(
-      '[role=dialog], body:not(:has([aria-modal])) > main',
-    );
-    return scope.getByRole(role, { name, exact: true }).first();
+    return activeLayer.getByRole(role, { name, exact: true }).first();
   }
 
   async function openApp(setup?: DeviceSetup): Promise<void> {
@@ -59,8 +60,22 @@ export function createAppDriver(
     openDemo: () => openApp(demoSetup),
     pressControl: (name: Name, role?: ControlRole) =>
       getControl(name, role).click(),
-    typeText: (label: string, text: string) =>
+    /** For a row or field whose accessible name contains more than `text`. */
+    pressRow: (text: string, role: ControlRole = 'button') =>
+      activeLayer.getByRole(role, { name: text }).first().click(),
+    scrollToText: (text: string) =>
       page
+        .getByText(text, { exact: true })
+        .filter({ visible: true })
+        .last()
+        .evaluate(element => element.scrollIntoView({ block: 'center' })),
+    async pickDate(fieldLabel: string, date: string): Promise<void> {
+      await activeLayer.getByRole('button', { name: `${fieldLabel}:` }).click();
+      await page.getByLabel('Picked date').fill(date);
+      await page.getByLabel('Picked date').press('Enter');
+    },
+    typeText: (label: string, text: string) =>
+      activeLayer
         .getByLabel(label, { exact: true })
         .and(page.locator('input:visible, textarea:visible'))
         .last()
