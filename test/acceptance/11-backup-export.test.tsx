@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../src/domain/errors';
+import { getBackupStatus } from '../../src/services/backup/backupStatus';
 import {
   addBillDocument,
   importBackup,
@@ -9,7 +10,7 @@ import {
 } from '../backups';
 import { getStoredPath } from '../documents';
 import { pressButton, renderApp, suspendApp, typeText } from '../renderApp';
-import { openTestDevice, type OpenTestDevice } from '../testDevice';
+import { openTestDevice, TODAY, type OpenTestDevice } from '../testDevice';
 
 const DAY_SECONDS = 24 * 60 * 60;
 
@@ -52,7 +53,7 @@ describe('an export', () => {
     await submitPassphrase();
 
     await pressButton('Save or send the file');
-    await screen.findByText('Done');
+    await screen.findByText('Did the file arrive?');
     await importBackup(target, device.files.sharedPaths[0] ?? '');
 
     expect(await readHousehold(target)).toEqual(
@@ -64,9 +65,20 @@ describe('an export', () => {
     await submitPassphrase();
 
     await pressButton('Save or send the file');
-    await pressButton('Done');
+    await pressButton('Yes, it is saved');
 
     expect(await screen.findByText('Last on 23 Nov 2026')).toBeOnTheScreen();
+  });
+
+  it('does not count unless the user confirms that the file is saved', async () => {
+    await submitPassphrase();
+
+    await pressButton('Save or send the file');
+    await screen.findByText('Did the file arrive?');
+
+    expect(await getBackupStatus(device.context, TODAY)).toMatchObject({
+      lastBackupDate: null,
+    });
   });
 
   it('names a missing document', async () => {

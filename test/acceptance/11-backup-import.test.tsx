@@ -118,7 +118,7 @@ describe('an import from Settings', () => {
 
     await pressButton('Settings');
 
-    await screen.findByText('No backup yet');
+    await screen.findByText('Leave household');
     expect(screen.queryByText('Import backup')).toBeNull();
   });
 });

@@ -22,6 +22,9 @@ export function BackupSettingsSection() {
       : t('lastBackup', { date: formatDate(lastBackupDate) });
   }
 
+  if (!canEdit) {
+    return null;
+  }
   return (
     <ListSection title={t('section')}>
       <ListRow
@@ -30,13 +33,12 @@ export function BackupSettingsSection() {
         subtitle={status && describeStatus(status)}
         onPress={() => navigation.navigate('BackupExport')}
       />
-      {canEdit && (
-        <ListRow
-          icon={DownloadIcon}
-          title={t('import.title')}
-          onPress={() => navigation.navigate('BackupImport')}
-        />
-      )}
+
+      <ListRow
+        icon={DownloadIcon}
+        title={t('import.title')}
+        onPress={() => navigation.navigate('BackupImport')}
+      />
     </ListSection>
   );
 }

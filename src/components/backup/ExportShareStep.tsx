@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import { useServiceContext } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
-import {
-  shareBackup,
-  type ExportedBackup,
-} from '../../services/backup/exportBackup';
+import { confirmBackupSaved } from '../../services/backup/backupStatus';
+import type { ExportedBackup } from '../../services/backup/exportBackup';
 import { Button } from '../common/Button';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateMessage } from '../common/StateMessage';
 import { DiscardGuard } from '../forms/DiscardGuard';
-import { CircleCheckIcon, ShareIcon, TriangleAlertIcon } from '../icons';
+import { FolderIcon, ShareIcon } from '../icons';
 import { BackupContents } from './BackupContents';
 import { MissingDocumentList } from './MissingDocumentList';
 
@@ -20,23 +19,43 @@ interface Props {
   onDone: () => void;
 }
 
-export function ExportShareStep({ backup, onDone }: Props) {
+export function ExportShareStep({
+  backup: { path, summary, missingDocuments },
+  onDone,
+}: Props) {
   const { t } = useTranslation('backup');
   const context = useServiceContext();
-  const { showError } = useToast();
+  const { showConfirmation, showError } = useToast();
   const [isSharing, setIsSharing] = useState(false);
   const [hasShared, setHasShared] = useState(false);
-  const isComplete = backup.missingDocuments.length === 0;
+  const [isConfirming, setIsConfirming] = useState(false);
+  // Saving the file in another app can outlast the delay of the app lock.
+  useRetainedScreen(true);
 
   async function shareFile() {
     setIsSharing(true);
     try {
-      await shareBackup(context, backup);
+      await context.platform.shareSheet.shareFiles(
+        [path],
+        'application/octet-stream',
+      );
       setHasShared(true);
     } catch (error) {
       showError(error);
     }
     setIsSharing(false);
+  }
+
+  async function confirmSaved() {
+    setIsConfirming(true);
+    try {
+      await confirmBackupSaved(context, summary.createdAt);
+      showConfirmation(t('export.saved'));
+      onDone();
+    } catch (error) {
+      showError(error);
+      setIsConfirming(false);
+    }
   }
 
   return (
@@ -51,21 +70,28 @@ export function ExportShareStep({ backup, onDone }: Props) {
             isBusy={isSharing}
             onPress={() => void shareFile()}
           />
-          {hasShared && <Button label={t('export.done')} onPress={onDone} />}
+          {hasShared && (
+            <Button
+              label={t('export.confirmSaved')}
+              isBusy={isConfirming}
+              onPress={() => void confirmSaved()}
+            />
+          )}
         </>
       }
     >
       <ScrollContent tabIndex={0}>
         <StateMessage
-          icon={isComplete ? CircleCheckIcon : TriangleAlertIcon}
-          tone={isComplete ? 'primary' : 'warning'}
-          title={t(isComplete ? 'export.readyTitle' : 'export.incompleteTitle')}
-          message={t('export.readyMessage')}
+          icon={hasShared ? FolderIcon : ShareIcon}
+          title={t(hasShared ? 'export.sharedTitle' : 'export.readyTitle')}
+          message={t(
+            hasShared ? 'export.sharedMessage' : 'export.readyMessage',
+          )}
         />
-        {!isComplete && (
-          <MissingDocumentList documents={backup.missingDocuments} />
+        {missingDocuments.length > 0 && (
+          <MissingDocumentList documents={missingDocuments} />
         )}
-        <BackupContents summary={backup.summary} />
+        <BackupContents summary={summary} />
       </ScrollContent>
       <DiscardGuard hasUnsavedInput={!hasShared} />
     </ScreenLayout>

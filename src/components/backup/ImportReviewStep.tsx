@@ -9,7 +9,13 @@ import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import type { ScreenHeaderProps } from '../common/ScreenHeader';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { ScrollContent } from '../common/ScrollContent';
-import { CloudOffIcon, FileXIcon, TriangleAlertIcon } from '../icons';
+import { StateMessage } from '../common/StateMessage';
+import {
+  CloudOffIcon,
+  FileXIcon,
+  LockOpenIcon,
+  TriangleAlertIcon,
+} from '../icons';
 import { BackupContents } from './BackupContents';
 import type { BackupImport } from './useBackupImport';
 
@@ -57,6 +63,11 @@ export function ImportReviewStep({
       }
     >
       <ScrollContent tabIndex={0}>
+        <StateMessage
+          icon={LockOpenIcon}
+          title={t('import.reviewTitle')}
+          message={t('import.reviewMessage')}
+        />
         <BackupContents summary={backup.summary} />
         {missingDocumentCount > 0 && (
           <Banner

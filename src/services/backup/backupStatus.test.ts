@@ -3,8 +3,11 @@ import { addBill } from '../../../test/household';
 import { openTestDevice, TODAY } from '../../../test/testDevice';
 import { addCalendarDays } from '../../domain/calendarDate';
 import type { ServiceContext } from '../context';
-import { dismissBackupHint, getBackupStatus } from './backupStatus';
-import { shareBackup } from './exportBackup';
+import {
+  confirmBackupSaved,
+  dismissBackupHint,
+  getBackupStatus,
+} from './backupStatus';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DELAY_CASES = [
@@ -21,7 +24,7 @@ async function isHintDueAfter(
 }
 
 describe('lastBackupDate', () => {
-  it('is null until the file has been shared', async () => {
+  it('is null until the user confirms that the file is saved', async () => {
     const { context } = await openTestDevice();
 
     await createBackup(context);
@@ -31,10 +34,10 @@ describe('lastBackupDate', () => {
     });
   });
 
-  it('is the date of the shared backup', async () => {
+  it('is the date of the confirmed backup', async () => {
     const { context } = await openTestDevice();
 
-    await shareBackup(context, await createBackup(context));
+    await confirmBackupSaved(context, context.platform.clock.getTime());
 
     expect(await getBackupStatus(context, TODAY)).toMatchObject({
       lastBackupDate: TODAY,
@@ -71,7 +74,7 @@ describe('isHintDue', () => {
     const { context } = await openTestDevice();
     await addBill(context);
 
-    await shareBackup(context, await createBackup(context));
+    await confirmBackupSaved(context, context.platform.clock.getTime());
 
     expect(await isHintDueAfter(context, 365)).toBe(false);
   });

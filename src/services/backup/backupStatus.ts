@@ -44,6 +44,16 @@ export function dismissBackupHint(context: ServiceContext): Promise<void> {
   );
 }
 
+/** The share sheet does not report delivery, so a backup counts only once the user confirms it. */
+export function confirmBackupSaved(
+  context: ServiceContext,
+  createdAt: number,
+): Promise<void> {
+  return runTransaction(context, transaction =>
+    recordBackup(transaction, createdAt),
+  );
+}
+
 /** Records that a backup made at `createdAt` contains the current data. */
 export function recordBackup(
   transaction: Database,

@@ -14,6 +14,7 @@ import {
 } from '../../../test/documents';
 import { addNotice } from '../../../test/household';
 import { openTestDevice } from '../../../test/testDevice';
+import { updateDeviceState } from '../../db/deviceState';
 import { AppError } from '../../domain/errors';
 import type { ServiceContext } from '../context';
 import { exportBackup } from './exportBackup';
@@ -41,6 +42,14 @@ describe('exportBackup', () => {
       });
     },
   );
+
+  it('is refused on a viewer', async () => {
+    await updateDeviceState(context.database, { syncRole: 'viewer' });
+
+    await expect(createBackup(context)).rejects.toMatchObject({
+      code: 'read_only',
+    });
+  });
 
   it('accepts a passphrase of 10 characters', async () => {
     await expect(createBackup(context, '1234567890')).resolves.toBeDefined();

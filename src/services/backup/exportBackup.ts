@@ -6,8 +6,9 @@ import type { AppPlatform } from '../../types/platform';
 import type { ProgressOptions } from '../../types/progress';
 import { indexById } from '../../utils/collections';
 import { calculateCrc32 } from '../../utils/crc32';
-import { getToday, runTransaction, type ServiceContext } from '../context';
-import { recordBackup } from './backupStatus';
+import { assertNotViewer } from '../assertNotViewer';
+import { getToday, type ServiceContext } from '../context';
+import { removeCacheEntry } from '../documents/cache';
 import { createBackupCipherOptions, readBackupHeader } from './header';
 import {
   encodeManifest,
@@ -51,28 +52,16 @@ export async function exportBackup(
   const outputDirectory = `${fileSystem.cacheDirectory}/backup`;
   const path = `${outputDirectory}/Belegklar-${getToday(context)}.belegklar`;
   parseInput(passphraseSchema, passphrase);
+  // Importing the file would give a viewer an editable copy of the household.
+  await assertNotViewer(context.database);
 
   await fileSystem.createDirectory(outputDirectory);
   try {
     return await writeBackup(context, path, passphrase, progress);
   } catch (error) {
-    await fileSystem.removePath(outputDirectory);
+    await removeCacheEntry(fileSystem, outputDirectory);
     throw error;
   }
-}
-
-/** A file in the cache protects nothing, so only a shared backup counts as the last one. */
-export async function shareBackup(
-  context: ServiceContext,
-  { path, summary }: ExportedBackup,
-): Promise<void> {
-  await context.platform.shareSheet.shareFiles(
-    [path],
-    'application/octet-stream',
-  );
-  await runTransaction(context, transaction =>
-    recordBackup(transaction, summary.createdAt),
-  );
 }
 
 async function writeBackup(

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { selectAllRecords } from '../../db/allRecords';
+import { selectProfiles } from '../../db/profiles';
 import type { Database } from '../../db/schema';
 import { AppError } from '../../domain/errors';
 import { documentSchema } from '../../domain/records/document';
@@ -38,11 +39,14 @@ const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 export type ManifestDocument = z.infer<typeof manifestDocumentSchema>;
 
-/** Omits deleted records, and the records that belong to a deleted one. */
+/**
+ * Omits deleted records, and the records that belong to a deleted one. A deleted
+ * profile stays while it has bills.
+ */
 export async function selectBackupRecords(
   transaction: Database,
 ): Promise<Required<RecordSet>> {
-  const profiles = await selectActiveRecords(transaction, 'profiles');
+  const profiles = await selectProfiles(transaction);
   const bills = await selectActiveRecords(transaction, 'bills');
   const notices = await selectActiveRecords(transaction, 'notices');
   const noticeItems = await selectActiveRecords(transaction, 'noticeItems');

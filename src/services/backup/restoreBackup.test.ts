@@ -10,15 +10,19 @@ import {
 } from '../../../test/backups';
 import { getStoredPath, listStoredNames } from '../../../test/documents';
 import { readFixture } from '../../../test/fixtures/readFixture';
-import { addBill, addNotice } from '../../../test/household';
+import { addBill, addNotice, addProfile } from '../../../test/household';
 import { openTestDevice } from '../../../test/testDevice';
 import { selectDeviceState, updateDeviceState } from '../../db/deviceState';
+import { selectRecord } from '../../db/records';
 import { getAccess } from '../access';
 import { deleteBill } from '../bills';
 import type { ServiceContext } from '../context';
 import { readDocument } from '../documents/readDocument';
+import { markDeleted } from '../editRecords';
 import { CHUNK_BYTE_COUNT } from '../encryption/chunkCipher';
 import { getNoticeDetail } from '../noticeQueries';
+import { listProfiles } from '../profiles';
+import { storeRecords } from '../storeRecords';
 
 const ZIP_SIGNATURES = Buffer.from(
   'PK\x07\x08PK\x03\x04PK\x01\x02PK\x05\x06'.repeat(100),
@@ -131,6 +135,19 @@ describe('restoreBackup', () => {
     expect(Buffer.from(await readDocument(source, documentId))).toEqual(
       createBytes(5),
     );
+  });
+
+  it('restores the profile of a bill after another device deleted that profile', async () => {
+    const profileId = await addProfile(source, { name: 'Jonas' });
+    await addBill(source, { profileId });
+    const profile = await selectRecord(source.database, 'profiles', profileId);
+    await storeRecords(source.database, {
+      profiles: [markDeleted(source, profile)],
+    });
+
+    await transferBackup();
+
+    expect(await listProfiles(target)).toMatchObject([{ name: 'Jonas' }]);
   });
 
   it('restores more bills than the free limit', async () => {

@@ -1,10 +1,8 @@
 import { deleteAllRecords, selectAllRecords } from '../../db/allRecords';
-import { selectDeviceState } from '../../db/deviceState';
-import type { Database } from '../../db/schema';
-import { AppError } from '../../domain/errors';
 import type { DocumentRecord } from '../../domain/records/document';
 import type { AppPlatform } from '../../types/platform';
 import { indexById } from '../../utils/collections';
+import { assertNotViewer } from '../assertNotViewer';
 import { runTransaction, type ServiceContext } from '../context';
 import { getDocumentDirectory } from '../directoryFileStore';
 import { storeRecords } from '../storeRecords';
@@ -47,13 +45,6 @@ export async function restoreBackup(
       ...previousDocuments,
       ...documents,
     ]).catch(() => undefined);
-  }
-}
-
-async function assertNotViewer(transaction: Database): Promise<void> {
-  const { syncRole } = await selectDeviceState(transaction);
-  if (syncRole === 'viewer') {
-    throw new AppError('read_only', 'syncRole "viewer" cannot import a backup');
   }
 }
 

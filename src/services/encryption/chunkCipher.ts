@@ -39,11 +39,6 @@ export function createHeader(cryptography: Cryptography): Uint8Array {
   ]);
 }
 
-/** Whether `ciphertext` starts with a version that this release cannot read. */
-export function hasUnknownVersion(ciphertext: Uint8Array): boolean {
-  return ciphertext.length > 0 && ciphertext[0] !== VERSION;
-}
-
 /**
  * AES-256-GCM. Each chunk authenticates its `index` and `isFinal`, so reordered,
  * repeated and missing chunks fail with `decryption_failed`.
@@ -53,7 +48,7 @@ export async function createChunkCipher(
   { key, associatedData }: CipherOptions,
   header: Uint8Array,
 ): Promise<ChunkCipher> {
-  if (header.length !== HEADER_BYTE_COUNT || hasUnknownVersion(header)) {
+  if (header.length !== HEADER_BYTE_COUNT || header[0] !== VERSION) {
     throw new AppError(
       'decryption_failed',
       `header is truncated or its version is not ${VERSION}`,

@@ -54,7 +54,7 @@ test('backup export', async ({ app, page }) => {
   await app.checkScreen('backup-export-ready', t('backup:export.readyTitle'));
 
   await app.pressControl(t('backup:export.share'));
-  await app.checkScreen('backup-export-shared', t('backup:export.shareAgain'));
+  await app.checkScreen('backup-export-shared', t('backup:export.sharedTitle'));
 });
 
 test('backup import', async ({ app, page }) => {
