@@ -9,6 +9,7 @@ import { AppError } from '../domain/errors';
 import type { FilePicker, ImportedFile } from '../types/files';
 import { copyContent, fileSystem } from './fileSystem';
 import { getPdfFileName, toFilePath } from './fileUrl';
+import { waitForModalDismissal } from './modalDismissal';
 import { getNativeErrorCode } from './nativeErrors';
 import { ignorePickerCancellation } from './pickerCancellation';
 
@@ -76,6 +77,7 @@ async function pickFiles(
   if (documents === null) {
     return [];
   }
+  await waitForModalDismissal();
   const transfers = documents.map(({ uri, name }) => createTransfer(uri, name));
   await runTransfers(transfers);
   return transfers.map(transfer => transfer.file);

@@ -15,6 +15,8 @@ import type {
 import { createPressDispatcher } from './pressDispatcher';
 
 const CHANNEL_ID = 'reminders';
+/** Notifee plays no sound unless one is named. */
+const SOUND_NAME = 'default';
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return (
@@ -28,7 +30,11 @@ async function scheduleNotification(
 ): Promise<void> {
   const { id, timestamp, title, body, channelName, billId } = notification;
   const deliveryId = `${id}@${timestamp}`;
-  await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: channelName,
+    sound: SOUND_NAME,
+  });
   await notifee.createTriggerNotification(
     {
       id,
@@ -41,6 +47,7 @@ async function scheduleNotification(
         smallIcon: 'ic_notification',
         pressAction: { id: 'default' },
       },
+      ios: { sound: SOUND_NAME },
     },
     {
       type: TriggerType.TIMESTAMP,

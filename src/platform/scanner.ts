@@ -7,6 +7,7 @@ import { toByteArray } from 'react-native-quick-base64';
 import type { DocumentScanner, ScanResult } from '../types/files';
 import { fileSystem } from './fileSystem';
 import { toFilePath } from './fileUrl';
+import { waitForModalDismissal } from './modalDismissal';
 import { resizeJpeg } from './resizeJpeg';
 
 const SCAN_QUALITY = 90;
@@ -19,6 +20,7 @@ async function runScanner(
     responseType,
     croppedImageQuality: SCAN_QUALITY,
   }).catch(() => null);
+  await waitForModalDismissal();
   if (response === null) {
     return { status: 'unavailable' };
   }

@@ -1,6 +1,7 @@
 import Share from 'react-native-share';
 import type { ShareSheet } from '../types/files';
 import { toFileUrl } from './fileUrl';
+import { waitForModalDismissal } from './modalDismissal';
 
 export const shareSheet: ShareSheet = {
   async shareFiles(paths, mimeType) {
@@ -8,6 +9,7 @@ export const shareSheet: ShareSheet = {
     // On Android `urls` sends ACTION_SEND_MULTIPLE, which fewer apps accept.
     const files = urls.length === 1 ? { url: urls[0] } : { urls };
     await Share.open({ ...files, type: mimeType, failOnCancel: false });
+    await waitForModalDismissal();
   },
 
   async shareText(text) {

@@ -10,6 +10,9 @@
         android:name="android.permission.ACCESS_NOTIFICATION_POLICY"
         tools:node="remove" />
     <uses-permission
+        android:name="android.permission.FOREGROUND_SERVICE"
+        tools:node="remove" />
+    <uses-permission
         android:name="android.permission.READ_EXTERNAL_STORAGE"
         tools:node="remove" />
     <uses-permission
