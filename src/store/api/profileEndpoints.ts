@@ -8,7 +8,7 @@ import {
 } from '../../services/profiles';
 import { defineMutation, defineQuery, serviceApi } from './serviceApi';
 
-export const profileEndpoints = serviceApi.injectEndpoints({
+const profileEndpoints = serviceApi.injectEndpoints({
   endpoints: build => ({
     listProfiles: build.query(defineQuery(listProfiles)),
     listProfileSummaries: build.query(defineQuery(listProfileSummaries)),

@@ -7,7 +7,7 @@ import {
 } from '../../services/submissions';
 import { defineMutation, defineQuery, serviceApi } from './serviceApi';
 
-export const submissionEndpoints = serviceApi.injectEndpoints({
+const submissionEndpoints = serviceApi.injectEndpoints({
   endpoints: build => ({
     getSubmissionPreview: build.query(defineQuery(getSubmissionPreview)),
     markSubmitted: build.mutation(defineMutation(markSubmitted)),
