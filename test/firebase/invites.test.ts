@@ -130,6 +130,30 @@ describe('joinHousehold', () => {
     });
   });
 
+  it('resolves the same member when the device retries after its sign-in', async () => {
+    const joinToken = await inviteDevice(owner);
+    const { backend, memberId } = await joinWithNewDevice(joinToken);
+
+    await expect(backend.joinHousehold(joinToken)).resolves.toMatchObject({
+      memberId,
+    });
+  });
+
+  it('rejects a retry after the invite has expired', async () => {
+    const joinToken = await inviteDevice(owner);
+    const backend = connectNewBackend();
+    await backend.joinHousehold(joinToken);
+    await setTimestamps(
+      owner.householdId,
+      'expiresAt',
+      new Date().toISOString(),
+    );
+
+    await expect(backend.joinHousehold(joinToken)).rejects.toMatchObject({
+      code: 'join_code_expired',
+    });
+  });
+
   it('rejects the retry of a removed device', async () => {
     const joinToken = await inviteDevice(owner);
     const backend = connectNewBackend();

@@ -71,6 +71,12 @@ export function joinHousehold(
     if (!invite) {
       throw createRefusal('join_code_invalid', 'joinToken has no invite.');
     }
+    if (invite.expiresAt.toMillis() <= Date.now()) {
+      throw createRefusal(
+        'join_code_expired',
+        "The invite's expiresAt has passed.",
+      );
+    }
     const member =
       invite.usedByCallerId === null
         ? await createInvitedMember(transaction, invite)
@@ -90,12 +96,6 @@ async function createInvitedMember(
   invite: Invite,
 ): Promise<CurrentMember> {
   const { householdId, memberId, role, encryptedDeviceName } = invite;
-  if (invite.expiresAt.toMillis() <= Date.now()) {
-    throw createRefusal(
-      'join_code_expired',
-      "The invite's expiresAt has passed.",
-    );
-  }
   // Otherwise a removed owner device could return through its own invite.
   const inviter = await findMember(transaction, {
     householdId,
@@ -115,14 +115,17 @@ async function createInvitedMember(
   return { householdId, memberId, role, ownerUid: inviter.ownerUid };
 }
 
-/** A device whose response was lost may repeat its call with a used invite. */
+/** A device that failed to store its membership may repeat its call with a used invite. */
 async function requireRetryingMember(
   transaction: Transaction,
   invite: Invite,
   callerId: string,
 ): Promise<CurrentMember> {
   const member = await findMember(transaction, invite);
-  if (!member || invite.usedByCallerId !== callerId) {
+  // Once the device has signed in, its `callerId` is the invite's `memberId`.
+  const isSameDevice =
+    callerId === invite.usedByCallerId || callerId === invite.memberId;
+  if (!member || !isSameDevice) {
     throw createRefusal('join_code_used', 'The invite was already used.');
   }
   return member;
