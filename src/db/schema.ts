@@ -50,6 +50,8 @@ export interface SyncStateRow {
   /** New for each set-up and each join. */
   memberId: string;
   householdKeyHex: string;
+  /** An invited owner device uses the household's purchase until it is removed. */
+  hasSharedPremium: SqlBoolean;
   /** The server time of the newest pulled change. `null` before the first. */
   cursorMicroseconds: number | null;
   syncDirectoryUri: string | null;

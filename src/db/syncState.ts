@@ -11,7 +11,10 @@ export function selectSyncState(
 
 export async function insertSyncState(
   database: Database,
-  state: Pick<SyncStateRow, 'householdId' | 'memberId' | 'householdKeyHex'>,
+  state: Pick<
+    SyncStateRow,
+    'householdId' | 'memberId' | 'householdKeyHex' | 'hasSharedPremium'
+  >,
 ): Promise<void> {
   await database.insertInto('syncState').values(state).execute();
 }

@@ -8,7 +8,10 @@ export type PremiumFeature =
 
 /** What decides which actions this device may take. */
 export interface Access {
-  /** The store's last definite answer. The server never trusts it. */
+  /**
+   * The store's last definite answer, or `true` on an invited owner device. The
+   * server never trusts it.
+   */
   isPremium: boolean;
   syncRole: SyncRole;
   billCount: number;

@@ -2,6 +2,7 @@ import { countBills } from '../db/billAggregates';
 import { selectDeviceState } from '../db/deviceState';
 import { selectProfiles } from '../db/profiles';
 import type { Database } from '../db/schema';
+import { selectSyncState } from '../db/syncState';
 import {
   canUseFeature,
   type Access,
@@ -14,9 +15,10 @@ export async function getAccess({
   database,
 }: Pick<ServiceContext, 'database'>): Promise<Access> {
   const { isPremium, syncRole } = await selectDeviceState(database);
+  const syncState = await selectSyncState(database);
   const profiles = await selectProfiles(database);
   return {
-    isPremium,
+    isPremium: isPremium || syncState?.hasSharedPremium === 1,
     syncRole,
     billCount: await countBills(database),
     profileCount: profiles.length,
@@ -32,5 +34,13 @@ export async function assertFeatureAvailable(
       'premium_required',
       `Feature "${feature}" requires Premium`,
     );
+  }
+}
+
+/** Rejects with `read_only` on a viewer device. */
+export async function assertNotViewer(database: Database): Promise<void> {
+  const { syncRole } = await selectDeviceState(database);
+  if (syncRole === 'viewer') {
+    throw new AppError('read_only', 'syncRole is "viewer"');
   }
 }

@@ -2,7 +2,6 @@ import { selectDeviceState, updateDeviceState } from '../db/deviceState';
 import { upsertOutboxRows } from '../db/outbox';
 import { selectRecords } from '../db/records';
 import type { Database } from '../db/schema';
-import { AppError } from '../domain/errors';
 import {
   ENTITIES,
   type Entity,
@@ -11,6 +10,7 @@ import {
 } from '../domain/records/entities';
 import type { RecordMetadata } from '../domain/records/metadata';
 import { getIds, indexById } from '../utils/collections';
+import { assertNotViewer } from './access';
 import { runTransaction, type ServiceContext } from './context';
 import { createId } from './random';
 import { storeRecords } from './storeRecords';
@@ -27,10 +27,7 @@ export function editRecords(
   const { clock, cryptography } = context.platform;
 
   return runTransaction(context, async transaction => {
-    const deviceState = await selectDeviceState(transaction);
-    if (deviceState.syncRole === 'viewer') {
-      throw new AppError('read_only', 'syncRole "viewer" cannot edit records');
-    }
+    await assertNotViewer(transaction);
 
     const records = await buildRecords(transaction);
     const changedRecords: RecordSet = {};
@@ -49,6 +46,7 @@ export function editRecords(
     }
     await storeRecords(transaction, changedRecords);
 
+    const deviceState = await selectDeviceState(transaction);
     if (deviceState.syncRole === 'owner') {
       const outboxRows = ENTITIES.flatMap(entity =>
         getIds(changedRecords[entity] ?? []).map(entityId => ({

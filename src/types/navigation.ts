@@ -44,7 +44,7 @@ export type RouteParameters = {
   BackupExport: undefined;
   BackupImport: undefined;
   SyncSetup: undefined;
-  SyncJoin: { joinCode: string } | undefined;
+  SyncJoin: undefined;
   SyncDevices: undefined;
   SyncLog: undefined;
 };

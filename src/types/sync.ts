@@ -109,6 +109,8 @@ export interface SyncBackend {
    * server time, so a retry may encrypt again and never adds a duplicate.
    */
   pushChange(householdId: string, change: EncryptedChange): Promise<void>;
+  /** The largest `serverTimeMicroseconds` of the household's changes, or 0 without one. */
+  getNewestChangeTime(householdId: string): Promise<number>;
   /**
    * Up to `pageSize` changes after `cursor`, ordered by server time and then
    * `changeId`. A `null` cursor starts at the oldest change.

@@ -105,6 +105,11 @@ export function createFakeSyncServer(): FakeSyncServer {
             serverTimeMicroseconds: server.timeMicroseconds,
           });
         }),
+      getNewestChangeTime: () =>
+        runAsMember(
+          () =>
+            [...server.changes.values()].at(-1)?.serverTimeMicroseconds ?? 0,
+        ),
       listChanges: (_, cursor, pageSize) =>
         runAsMember(() => {
           const page = [...server.changes.values()]

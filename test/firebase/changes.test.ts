@@ -60,6 +60,22 @@ describe('pushChange', () => {
   });
 });
 
+describe('getNewestChangeTime', () => {
+  it('resolves 0 for a new household', async () => {
+    expect(await owner.backend.getNewestChangeTime(owner.householdId)).toBe(0);
+  });
+
+  it('resolves the server time of the last push', async () => {
+    const { backend, householdId } = owner;
+    await pushChanges(['b', 'a']);
+    const changes = await backend.listChanges(householdId, null, 10);
+
+    expect(await backend.getNewestChangeTime(householdId)).toBe(
+      changes[1]?.serverTimeMicroseconds,
+    );
+  });
+});
+
 describe('listChanges', () => {
   it('resolves no change for a new household', async () => {
     expect(await listPages(null, 10)).toEqual([]);

@@ -34,6 +34,10 @@ const MEMBER_REQUESTS: RequestCase[] = [
   ...OWNER_REQUESTS,
   ['listMembers', listMemberIds],
   [
+    'getNewestChangeTime',
+    ({ backend, householdId }) => backend.getNewestChangeTime(householdId),
+  ],
+  [
     'listChanges',
     ({ backend, householdId }) => backend.listChanges(householdId, null, 10),
   ],

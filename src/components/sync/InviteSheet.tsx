@@ -47,6 +47,7 @@ export function InviteSheet({ onCreated, onClose }: Props) {
   return (
     <BottomSheet
       sheet={sheet}
+      hasUnsavedInput={form.values.deviceName !== ''}
       title={t('invite.title')}
       actions={
         <Button

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getErrorCode, type ErrorCode } from '../../domain/errors';
+import { useCanEdit } from '../../hooks/useAccess';
 import { useForm } from '../../hooks/useForm';
 import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import { useServiceContext } from '../../hooks/useRuntime';
@@ -32,6 +33,7 @@ const formSchema = z.object({ joinCodeText: z.string().min(1, 'required') });
 export function JoinForm({ initialCode, onJoined }: Props) {
   const { t } = useTranslation(['sync', 'errors']);
   const context = useServiceContext();
+  const canEdit = useCanEdit();
   const [isJoining, setIsJoining] = useState(false);
   const [isConfirmingErasure, setIsConfirmingErasure] = useState(false);
   const [failure, setFailure] = useState<JoinFailure>();
@@ -105,7 +107,9 @@ export function JoinForm({ initialCode, onJoined }: Props) {
           icon={TriangleAlertIcon}
           tone="danger"
           title={t('join.erase.title')}
-          message={t('join.erase.message')}
+          message={t(
+            canEdit ? 'join.erase.message' : 'join.erase.viewerMessage',
+          )}
           confirmLabel={t('join.erase.confirm')}
           onConfirm={() =>
             void submitCode({ ...form.values, shouldEraseDevice: true })

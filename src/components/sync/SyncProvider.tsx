@@ -3,6 +3,7 @@ import { findLinkedCode } from '../../domain/sync/joinCode';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useIntentHandler } from '../../hooks/useIntentHandler';
+import { LinkedJoinCodeContext } from '../../hooks/useLinkedJoinCode';
 import { useServiceContext } from '../../hooks/useRuntime';
 import { SyncSchedulerContext } from '../../hooks/useSyncScheduler';
 import { useToast } from '../../hooks/useToast';
@@ -18,14 +19,16 @@ export function SyncProvider({ children }: PropsWithChildren) {
   const { data: access } = useGetAccessQuery();
   const { data: status } = useGetSyncStatusQuery();
   const [scheduler] = useState(() => createSyncScheduler(context, showError));
+  const [joinCode, setJoinCode] = useState('');
 
   useForegroundEffect(() => void scheduler.requestSync());
   useEffect(() => scheduler.observeEdits(), [scheduler]);
 
   useIntentHandler('joinUrl', url => {
-    const joinCode = findLinkedCode(url);
-    if (joinCode !== undefined) {
-      navigation.navigate('SyncJoin', { joinCode });
+    const linkedCode = findLinkedCode(url);
+    if (linkedCode !== undefined) {
+      setJoinCode(linkedCode);
+      navigation.navigate('SyncJoin');
     }
   });
 
@@ -41,6 +44,10 @@ export function SyncProvider({ children }: PropsWithChildren) {
   }, [isAwaitingProfiles, navigation]);
 
   return (
-    <SyncSchedulerContext value={scheduler}>{children}</SyncSchedulerContext>
+    <SyncSchedulerContext value={scheduler}>
+      <LinkedJoinCodeContext value={{ joinCode, setJoinCode }}>
+        {children}
+      </LinkedJoinCodeContext>
+    </SyncSchedulerContext>
   );
 }

@@ -136,6 +136,7 @@ const STATEMENTS = [
     householdId text not null,
     memberId text primary key,
     householdKeyHex text not null,
+    hasSharedPremium integer not null,
     cursorMicroseconds integer,
     syncDirectoryUri text,
     syncDirectoryName text

@@ -8,6 +8,7 @@ import { AppError, getErrorCode } from '../../domain/errors';
 import type { SyncBackend } from '../../types/sync';
 import { convertFirebaseError } from './convertFirebaseError';
 import {
+  getNewestChangeTime,
   hasMember,
   listChanges,
   listMembers,
@@ -112,6 +113,8 @@ export function createFirebaseBackend({
       runAsMember(() => listMembers(firestore, householdId)),
     pushChange: (householdId, change) =>
       runAsMember(() => pushChange(firestore, householdId, change)),
+    getNewestChangeTime: householdId =>
+      runAsMember(() => getNewestChangeTime(firestore, householdId)),
     listChanges: (householdId, cursor, pageSize) =>
       runAsMember(() => listChanges(firestore, householdId, cursor, pageSize)),
   };

@@ -106,6 +106,21 @@ export function pushChange(
   );
 }
 
+export async function getNewestChangeTime(
+  firestore: Firestore,
+  householdId: string,
+): Promise<number> {
+  const changes = await getDocs(
+    query(
+      collection(firestore, 'households', householdId, 'changes'),
+      orderBy('serverTime', 'desc'),
+      limit(1),
+    ),
+  );
+  const change = changes.docs[0]?.data() as ChangeDocument | undefined;
+  return change ? convertToMicroseconds(change.serverTime) : 0;
+}
+
 export async function listChanges(
   firestore: Firestore,
   householdId: string,

@@ -7,6 +7,7 @@ import { StateMessage } from '../../components/common/StateMessage';
 import { CloudCheckIcon, CloudOffIcon } from '../../components/icons';
 import { FirstSyncState } from '../../components/sync/FirstSyncState';
 import { JoinForm } from '../../components/sync/JoinForm';
+import { useLinkedJoinCode } from '../../hooks/useLinkedJoinCode';
 import { usePlatform } from '../../hooks/useRuntime';
 import { useSyncScheduler } from '../../hooks/useSyncScheduler';
 import { useToast } from '../../hooks/useToast';
@@ -14,13 +15,14 @@ import { useGetAccessQuery } from '../../store/api/accessEndpoints';
 import { useGetSyncStatusQuery } from '../../store/api/syncEndpoints';
 import type { ScreenProps } from '../../types/navigation';
 
-export function SyncJoinScreen({ navigation, route }: ScreenProps<'SyncJoin'>) {
+export function SyncJoinScreen({ navigation }: ScreenProps<'SyncJoin'>) {
   const { t } = useTranslation(['sync', 'errors']);
   const { connectSyncBackend } = usePlatform();
   const { requestSync } = useSyncScheduler();
   const { showConfirmation } = useToast();
   const { data: access } = useGetAccessQuery();
   const statusQuery = useGetSyncStatusQuery();
+  const linkedCode = useLinkedJoinCode();
   const [hasJoined, setHasJoined] = useState(false);
   const status = statusQuery.data;
 
@@ -54,7 +56,6 @@ export function SyncJoinScreen({ navigation, route }: ScreenProps<'SyncJoin'>) {
     );
   }
   if (status.role === 'off' || status.pauseCause === 'sync_device_removed') {
-    const linkedCode = route.params?.joinCode ?? '';
     return (
       <JoinForm
         key={linkedCode}

@@ -6,7 +6,7 @@ import type { AppPlatform } from '../../types/platform';
 import type { ProgressOptions } from '../../types/progress';
 import { indexById } from '../../utils/collections';
 import { calculateCrc32 } from '../../utils/crc32';
-import { assertNotViewer } from '../assertNotViewer';
+import { assertNotViewer } from '../access';
 import { getToday, type ServiceContext } from '../context';
 import { removeCacheEntry } from '../documents/cache';
 import { createBackupCipherOptions, readBackupHeader } from './header';

@@ -2,7 +2,7 @@ import { deleteAllRecords, selectAllRecords } from '../../db/allRecords';
 import type { DocumentRecord } from '../../domain/records/document';
 import type { AppPlatform } from '../../types/platform';
 import { indexById } from '../../utils/collections';
-import { assertNotViewer } from '../assertNotViewer';
+import { assertNotViewer } from '../access';
 import { runTransaction, type ServiceContext } from '../context';
 import { getDocumentDirectory } from '../directoryFileStore';
 import { storeRecords } from '../storeRecords';

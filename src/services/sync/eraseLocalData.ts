@@ -18,6 +18,7 @@ export async function eraseLocalData(
     await updateDeviceState(transaction, {
       lastBackupAt: null,
       firstChangeSinceBackupAt: null,
+      backupHintDismissedAt: null,
     });
     return documents;
   });

@@ -10,6 +10,7 @@ import {
   syncDevices,
   type SyncTestDevice,
 } from '../../../test/syncDevices';
+import { runDuringNextPull } from '../../../test/syncFaults';
 import { listBillIds } from '../billQueries';
 import { CHANGES_PER_PAGE, OVERLAP_MICROSECONDS } from './pullChanges';
 import { createChangeCipher } from './syncCipher';
@@ -74,6 +75,27 @@ it('receives a change that became visible after a later one', async () => {
   await syncDevices(viewer);
 
   expect(await listBillIds(viewer.context, {})).toHaveLength(2);
+});
+
+it('receives a change that became visible during a pull that outlasted the overlap', async () => {
+  const delayedBillId = await addBill(owner.context);
+  for (let index = 0; index < CHANGES_PER_PAGE; index++) {
+    await addBill(owner.context);
+  }
+  await syncDevices(owner);
+  const allChanges = server.changes;
+  server.changes = new Map([...allChanges].slice(-CHANGES_PER_PAGE));
+  runDuringNextPull(viewer, async () => {
+    server.changes = allChanges;
+    server.timeMicroseconds += OVERLAP_MICROSECONDS;
+    await addBill(owner.context);
+    await syncDevices(owner);
+  });
+  await syncDevices(viewer);
+
+  await syncDevices(viewer);
+
+  expect(await listBillIds(viewer.context, {})).toContain(delayedBillId);
 });
 
 it('reads nothing older than the overlap', async () => {

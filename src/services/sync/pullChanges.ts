@@ -23,6 +23,11 @@ export const OVERLAP_MICROSECONDS = REQUEST_TIMEOUT_MS * 1000;
 /** Applies the server's changes since the stored cursor, one transaction per page. */
 export async function pullChanges(session: SyncSession): Promise<void> {
   const { householdId, cursorMicroseconds } = session.syncState;
+  // Paging can outlast the overlap. A stored cursor beyond this time would then
+  // skip a write that became visible after its page was read.
+  const maxCursorMicroseconds = await callBackend(session.platform, backend =>
+    backend.getNewestChangeTime(householdId),
+  );
   let cursor: ChangeCursor | null =
     cursorMicroseconds === null
       ? null
@@ -38,7 +43,11 @@ export async function pullChanges(session: SyncSession): Promise<void> {
     );
     const newestChange = page.at(-1);
     if (newestChange) {
-      await applyPage(session, page, newestChange.serverTimeMicroseconds);
+      await applyPage(
+        session,
+        page,
+        Math.min(newestChange.serverTimeMicroseconds, maxCursorMicroseconds),
+      );
       cursor = newestChange;
     }
   } while (page.length === CHANGES_PER_PAGE);

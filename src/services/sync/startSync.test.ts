@@ -11,6 +11,8 @@ import {
   syncDevices,
   type SyncTestDevice,
 } from '../../../test/syncDevices';
+import { selectDeviceState } from '../../db/deviceState';
+import { dismissBackupHint } from '../backup/backupStatus';
 import { listBillIds } from '../billQueries';
 import { joinHousehold, setUpSync } from './startSync';
 
@@ -57,6 +59,17 @@ describe('setUpSync', () => {
     },
   );
 
+  it('is refused on a viewer that has Premium', async () => {
+    await joinWithCode(
+      device,
+      await createJoinCode(await openOwner(device.server)),
+    );
+
+    await expect(
+      setUpSync(device.context, SETUP_REQUEST),
+    ).rejects.toMatchObject({ code: 'read_only' });
+  });
+
   it('rejects in a build without Firebase settings', async () => {
     device.platform.connectSyncBackend = null;
 
@@ -79,6 +92,19 @@ describe('joinHousehold on a device that holds data', () => {
     device = await openSyncDevice(owner.server);
     localBillId = await addBill(device.context, {
       documentIds: [(await addDraftDocument(device.context)).id],
+    });
+  });
+
+  it('forgets the dismissal of the backup hint', async () => {
+    await dismissBackupHint(device.context);
+
+    await joinHousehold(device.context, {
+      joinCodeText: await createJoinCode(owner),
+      shouldEraseDevice: true,
+    });
+
+    expect(await selectDeviceState(device.context.database)).toMatchObject({
+      backupHintDismissedAt: null,
     });
   });
 

@@ -9,7 +9,7 @@ import { parseJoinCode } from '../../domain/sync/joinCode';
 import type { PurchaseProof } from '../../types/billing';
 import type { Membership } from '../../types/sync';
 import { applyTimeout } from '../../utils/timeout';
-import { assertFeatureAvailable, getAccess } from '../access';
+import { assertFeatureAvailable, assertNotViewer, getAccess } from '../access';
 import { runTransaction, type ServiceContext } from '../context';
 import { createId, createKeyHex } from '../random';
 import { callBackend, REQUEST_TIMEOUT_MS } from './callBackend';
@@ -35,6 +35,7 @@ export async function setUpSync(
   { shouldReplaceHousehold }: SetupRequest,
 ): Promise<void> {
   const { platform } = context;
+  await assertNotViewer(context.database);
   await assertFeatureAvailable(context.database, 'sync');
   const householdKeyHex = createKeyHex(platform.cryptography);
   const nameCipher = createDeviceNameCipher(
@@ -56,7 +57,10 @@ export async function setUpSync(
     backend.signIn(membership.customToken),
   );
   await runTransaction(context, async transaction => {
-    await storeMembership(transaction, membership, householdKeyHex);
+    await storeMembership(transaction, membership, {
+      householdKeyHex,
+      hasSharedPremium: false,
+    });
     await enqueueAllRecords(context, transaction);
   });
 }
@@ -89,7 +93,10 @@ export async function joinHousehold(
   );
   await eraseLocalData(context, async transaction => {
     await assertErasable(transaction, shouldEraseDevice);
-    await storeMembership(transaction, membership, householdKeyHex);
+    await storeMembership(transaction, membership, {
+      householdKeyHex,
+      hasSharedPremium: membership.role === 'owner',
+    });
   });
 }
 
@@ -130,13 +137,17 @@ async function assertErasable(
 async function storeMembership(
   transaction: Database,
   { householdId, memberId, role }: Membership,
-  householdKeyHex: string,
+  {
+    householdKeyHex,
+    hasSharedPremium,
+  }: { householdKeyHex: string; hasSharedPremium: boolean },
 ): Promise<void> {
   await resetSyncState(transaction);
   await insertSyncState(transaction, {
     householdId,
     memberId,
     householdKeyHex,
+    hasSharedPremium: Number(hasSharedPremium),
   });
   await updateDeviceState(transaction, { syncRole: role });
 }

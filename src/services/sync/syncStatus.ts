@@ -1,7 +1,7 @@
 import { selectDeviceState } from '../../db/deviceState';
 import { countOutboxRows } from '../../db/outbox';
 import { insertSyncLogEntry, selectSyncLog } from '../../db/syncLog';
-import { selectSyncState } from '../../db/syncState';
+import { selectSyncState, updateSyncState } from '../../db/syncState';
 import type { SyncRole } from '../../domain/access';
 import type { ErrorCode } from '../../domain/errors';
 import type { KeyValueStorage } from '../../types/storage';
@@ -59,7 +59,10 @@ export function listSyncLogEntries({ database }: ServiceContext) {
   return selectSyncLog(database);
 }
 
-/** Also logs a `pauseCause`. Does nothing when `session` has ended. */
+/**
+ * Also logs a `pauseCause`, and ends a removed device's shared Premium. Does
+ * nothing when `session` has ended.
+ */
 export function updateOutcome(
   session: SyncSession,
   changes: Partial<SyncOutcome>,
@@ -77,6 +80,9 @@ export function updateOutcome(
     };
     const storedOutcome: StoredOutcome = { memberId, outcome };
     await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(storedOutcome));
+    if (changes.pauseCause === 'sync_device_removed') {
+      await updateSyncState(transaction, { hasSharedPremium: 0 });
+    }
     if (changes.pauseCause) {
       await insertSyncLogEntry(transaction, {
         occurredAt: clock.getTime(),
