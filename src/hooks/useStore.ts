@@ -12,3 +12,11 @@ export function useToday(): CalendarDate {
 export function useIsLocked(): boolean {
   return useStoreSelector(state => state.session.isLocked);
 }
+
+/** The lock applies only at foreground, so content must already be invisible before that. */
+export function useIsContentConcealed(): boolean {
+  return useStoreSelector(
+    ({ session, preferences }) =>
+      session.isInBackground && preferences.isLockEnabled,
+  );
+}

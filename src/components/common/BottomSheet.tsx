@@ -14,7 +14,7 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../constants/layout';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import type { Sheet } from '../../hooks/useSheet';
-import { useIsLocked } from '../../hooks/useStore';
+import { useIsContentConcealed, useIsLocked } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { FieldRegistryContext } from '../forms/fieldRegistry';
 import { XIcon, type IconComponent } from '../icons';
@@ -62,6 +62,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   // A modal would be drawn above the lock screen.
   const isLocked = useIsLocked();
+  const isConcealed = useIsContentConcealed();
   const translateY = sheet.visibility.interpolate({
     inputRange: [0, 1],
     outputRange: [useReducedMotion() ? 0 : SLIDE_DISTANCE, 0],
@@ -106,6 +107,7 @@ export function BottomSheet({
           style={[
             styles.fill,
             styles.container,
+            isConcealed && styles.concealed,
             { paddingTop: insets.top + SPACING.lg },
           ]}
         >
@@ -168,6 +170,7 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  concealed: { opacity: 0 },
   container: { justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     flexShrink: 1,

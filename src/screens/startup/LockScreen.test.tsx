@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openBillDetail, openNewBill } from '../../../test/billScreens';
 import { enableLock } from '../../../test/documentScreens';
 import { addBill, submitBill } from '../../../test/household';
@@ -9,6 +9,8 @@ import {
   typeText,
 } from '../../../test/renderApp';
 import { openTestDevice, type OpenTestDevice } from '../../../test/testDevice';
+import type { LifecycleState } from '../../types/device';
+import { createEmitter } from '../../utils/emitter';
 
 let device: OpenTestDevice;
 
@@ -74,6 +76,18 @@ describe('LockScreen', () => {
     expect(
       screen.queryByText('Discard changes?', { includeHiddenElements: true }),
     ).not.toBeOnTheScreen();
+  });
+
+  it('conceals the content as soon as the app is in the background', async () => {
+    const lifecycleStates = createEmitter<LifecycleState>();
+    device.platform.lifecycle = { subscribe: lifecycleStates.subscribe };
+    await openBillDetail(device);
+
+    await act(() =>
+      Promise.resolve('background' as const).then(lifecycleStates.emit),
+    );
+
+    expect(screen.getByText('Praxis Nord')).not.toBeVisible();
   });
 
   it('leaves only the unlock button to a screen reader', async () => {
