@@ -17,7 +17,7 @@ module.exports = {
   // Metro rejects the computed `import()` in Kysely's FileMigrationProvider.
   overrides: [
     {
-      test: filePath => Boolean(filePath?.includes('/kysely/')),
+      test: filePath => /[\\/]kysely[\\/]/.test(filePath ?? ''),
       ...convertDynamicImports,
     },
   ],

@@ -11,6 +11,13 @@ const FRAMEWORK_IMPORTS = {
   message: 'This layer imports no UI framework.',
 };
 
+const LARGE_IMPORTS = {
+  regex: '^(date-fns|lucide-react-native|zod)$',
+  allowTypeImports: true,
+  message:
+    'Metro does not tree-shake. Import a subpath: zod/v3 is 450 KB smaller than zod.',
+};
+
 /** Forbids the files in `layers` to import from `forbiddenLayers`. */
 function restrictImports(layers, forbiddenLayers, ...otherPatterns) {
   const directories = ['dev', 'test', ...forbiddenLayers].join('|');
@@ -25,7 +32,7 @@ function restrictImports(layers, forbiddenLayers, ...otherPatterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [layerPattern, ...otherPatterns] },
+        { patterns: [layerPattern, LARGE_IMPORTS, ...otherPatterns] },
       ],
     },
   };

@@ -34,7 +34,8 @@ function buildBundle(platform: 'android' | 'ios'): void {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    // As the Gradle and Xcode builds do.
+    '--minify=true',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);

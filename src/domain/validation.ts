@@ -1,17 +1,31 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { AppError } from './errors';
 import { MAX_AMOUNT_CENTS } from './money';
 
+export type Schema<Output, Input = unknown> = z.ZodType<
+  Output,
+  z.ZodTypeDef,
+  Input
+>;
+
 // Each schema's error message is a key of the `validation` text namespace.
 
-export const idSchema = z.string('required').min(1, 'required').max(80);
+export const idSchema = z
+  .string({ message: 'required' })
+  .min(1, 'required')
+  .max(80);
 
-export const calendarDateSchema = z.iso.date('date_invalid');
+export const nfcTextSchema = z
+  .string()
+  .transform(text => text.normalize('NFC'));
 
-export const centsSchema = z
-  .int('amount_invalid')
-  .min(0, 'amount_invalid')
-  .max(MAX_AMOUNT_CENTS, 'amount_invalid');
+export const calendarDateSchema = z.string().date('date_invalid');
+
+export const centsSchema = createRangeSchema(
+  0,
+  MAX_AMOUNT_CENTS,
+  'amount_invalid',
+);
 
 export const positiveCentsSchema = centsSchema.min(1, 'amount_zero');
 
@@ -24,23 +38,27 @@ export function createRangeSchema(
   maximum: number,
   message: string,
 ) {
-  return z.int(message).min(minimum, message).max(maximum, message);
+  return z
+    .number({ message })
+    .int(message)
+    .min(minimum, message)
+    .max(maximum, message);
 }
 
 export function createRequiredTextSchema(maxLength: number) {
-  return createTextSchema(maxLength).min(1, 'required');
+  return createTextSchema(maxLength).refine(text => text !== '', 'required');
 }
 
 /** Optional text is stored as an empty string. */
 export function createTextSchema(maxLength: number) {
-  return z.string().trim().normalize('NFC').max(maxLength, 'text_too_long');
+  return nfcTextSchema.pipe(z.string().trim().max(maxLength, 'text_too_long'));
 }
 
 /** Returns the normalized `input`, or throws `invalid_input`. */
-export function parseInput<Schema extends z.ZodType>(
-  schema: Schema,
-  input: z.input<Schema>,
-): z.output<Schema> {
+export function parseInput<Output, Input>(
+  schema: Schema<Output, Input>,
+  input: Input,
+): Output {
   const result = schema.safeParse(input);
   if (!result.success) {
     const issues = result.error.issues.map(

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { Schema } from '../domain/validation';
 
 /** The props that connect a field component to a form. */
 export interface FieldBinding<Value> {
@@ -47,7 +47,7 @@ export interface Form<Values> {
 interface FormOptions<Values, Output> {
   initialValues: Values;
   /** Its error messages are keys of the `validation` text namespace. */
-  schema: z.ZodType<Output>;
+  schema: Schema<Output>;
   onSubmit: (output: Output, values: Values) => Promise<void> | void;
 }
 
@@ -61,11 +61,12 @@ export function useForm<Values extends object, Output>({
   const editedFieldsRef = useRef(new Set<string>());
 
   function validateValues(values: Values): Record<string, string> {
-    const issues =
-      schema.safeParse(values, { reportInput: true }).error?.issues ?? [];
+    const issues = schema.safeParse(values).error?.issues ?? [];
     const messages: Record<string, string> = {};
     for (const issue of issues) {
-      const key = issue.input === null ? 'required' : issue.message;
+      const isEmpty =
+        issue.code === 'invalid_type' && issue.received === 'null';
+      const key = isEmpty ? 'required' : issue.message;
       const maximum = issue.code === 'too_big' ? issue.maximum : undefined;
       messages[issue.path.join('.')] ??= t(key, {
         defaultValue: t('invalid'),

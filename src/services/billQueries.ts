@@ -24,7 +24,7 @@ import { listAttachments } from './attachments';
 import type { ServiceContext } from './context';
 import { getPageRange, hasNextPage, type Page } from './paging';
 
-export type { DuplicateCriteria, KnownProvider };
+export type { KnownProvider };
 
 export interface BillPage extends Page {
   bills: BillWithClaims[];

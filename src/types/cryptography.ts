@@ -1,5 +1,5 @@
 /** An opaque Web Crypto key. */
-export type CryptographyKey = object;
+type CryptographyKey = object;
 
 interface AesGcmParameters {
   name: 'AES-GCM';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useForm } from '../../hooks/useForm';
 import { useProgress } from '../../hooks/useProgress';
 import type { ImportedFile } from '../../types/files';

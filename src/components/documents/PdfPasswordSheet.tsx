@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getErrorCode } from '../../domain/errors';
 import type { DocumentSummary } from '../../domain/records/document';
 import { useForm } from '../../hooks/useForm';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { CalendarDate } from '../../domain/calendarDate';
 import type { BillWithItems } from '../../domain/claim';
 import {

@@ -1,6 +1,6 @@
 import { isValidIBAN } from 'ibantools';
-import { z } from 'zod';
-import { PAYERS, type Payer } from '../payer';
+import { z } from 'zod/v3';
+import { mapPayers, type Payer } from '../payer';
 import {
   calendarDateSchema,
   centsSchema,
@@ -25,7 +25,7 @@ export const BILL_CATEGORIES = [
 
 const ibanSchema = z
   .string()
-  .overwrite(text => text.toUpperCase().replace(/^\s*IBAN:?|[\s.-]/g, ''))
+  .transform(text => text.toUpperCase().replace(/^\s*IBAN:?|[\s.-]/g, ''))
   .refine(iban => iban === '' || isValidIBAN(iban), 'iban_invalid');
 
 const billFieldsSchema = z.object({
@@ -56,7 +56,7 @@ const billFieldsSchema = z.object({
 
 /** The fields that the user edits, with the rules that span several of them. */
 export const billInputSchema = billFieldsSchema
-  .overwrite(bill =>
+  .transform(bill =>
     bill.category === 'care'
       ? bill
       : { ...bill, careHealthCents: null, careCareCents: null },
@@ -88,7 +88,7 @@ export const billSchema = z.object({
   ...billFieldsSchema.shape,
   // The rates that apply: `rateOverride`, else the profile's at treatment.
   ...ratesSchema.shape,
-  submissions: z.record(z.enum(PAYERS), submissionSchema),
+  submissions: z.object(mapPayers(() => submissionSchema)),
 });
 
 export type BillCategory = (typeof BILL_CATEGORIES)[number];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { idSchema } from '../validation';
 import { metadataSchema } from './metadata';
 
@@ -8,17 +8,17 @@ const documentSummarySchema = z.object({
   kind: z.enum(['image', 'pdf']),
   /** The name that the user sees. Never part of a path. */
   fileName: z.string(),
-  pageCount: z.int().positive(),
+  pageCount: z.number().int().positive(),
   /** The size of the plaintext. */
-  sizeBytes: z.int().nonnegative(),
+  sizeBytes: z.number().int().nonnegative(),
 });
 
 const documentFileSchema = documentSummarySchema.extend({
   /** The write-once name of the encrypted file in a `FileStore`. */
-  storedName: z.uuid(),
+  storedName: z.string().uuid(),
   keyHex: z.string().regex(/^[0-9a-f]{64}$/),
   /** The CRC-32 of the plaintext, which a backup's ZIP entry requires. */
-  checksum: z.uint32(),
+  checksum: z.number().int().min(0).max(0xffff_ffff),
 });
 
 const documentOwnerSchema = z.object({
@@ -30,7 +30,7 @@ export const documentSchema = z.object({
   ...metadataSchema.shape,
   ...documentFileSchema.shape,
   ...documentOwnerSchema.shape,
-  sortIndex: z.int(),
+  sortIndex: z.number().int(),
 });
 
 /** A document without its key: safe for Redux and route parameters. */

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { Schema } from '../validation';
 import { billSchema, type Bill } from './bill';
 import { documentSchema, type DocumentRecord } from './document';
 import {
@@ -32,7 +32,7 @@ export interface EntityRecords {
 }
 
 export const RECORD_SCHEMAS: {
-  [Name in Entity]: z.ZodType<EntityRecords[Name]>;
+  [Name in Entity]: Schema<EntityRecords[Name]>;
 } = {
   profiles: profileSchema,
   bills: billSchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { PAYERS } from '../payer';
 import {
   calendarDateSchema,
@@ -59,7 +59,7 @@ export const noticeItemSchema = z.object({
   ...metadataSchema.shape,
   ...itemFieldsSchema.shape,
   noticeId: idSchema,
-  sortIndex: z.int(),
+  sortIndex: z.number().int(),
 });
 
 export type CarePart = (typeof CARE_PARTS)[number];

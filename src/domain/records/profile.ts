@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   calendarDateSchema,
   createRangeSchema,
@@ -37,7 +37,6 @@ export const profileSchema = z.object({
   earlierRates: z.array(ratesSchema.extend({ validUntil: calendarDateSchema })),
 });
 
-export type Relation = (typeof RELATIONS)[number];
 export type Rates = z.infer<typeof ratesSchema>;
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 export type Profile = z.infer<typeof profileSchema>;

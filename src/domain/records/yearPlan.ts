@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { centsSchema, idSchema, yearSchema } from '../validation';
 import { metadataSchema } from './metadata';
 

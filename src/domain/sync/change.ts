@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { AppError } from '../errors';
 import {
   ENTITIES,
@@ -19,7 +19,7 @@ export interface Change {
 
 type RecordVersion = Pick<RecordMetadata, 'updatedAt' | 'updatedBy'>;
 
-const versionSchema = z.object({ version: z.int() });
+const versionSchema = z.object({ version: z.number().int() });
 const contentSchema = z.object({
   entity: z.enum(ENTITIES),
   payload: z.unknown(),

@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { AppError, type ErrorCode } from '../../domain/errors';
 
 /** The `details` of the refusals in functions/src/errors.ts. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { selectAllRecords } from '../../db/allRecords';
 import { selectProfiles } from '../../db/profiles';
 import type { Database } from '../../db/schema';
@@ -25,7 +25,7 @@ const manifestDocumentSchema = documentSchema
   .extend({ id: z.string().regex(/^[\w-]{1,80}$/) });
 
 const manifestSchema = z.object({
-  createdAt: z.int().min(0).max(Date.UTC(9999, 0)),
+  createdAt: z.number().int().min(0).max(Date.UTC(9999, 0)),
   records: z.object({
     profiles: z.array(RECORD_SCHEMAS.profiles),
     bills: z.array(RECORD_SCHEMAS.bills),

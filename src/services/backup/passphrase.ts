@@ -1,22 +1,20 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { nfcTextSchema } from '../../domain/validation';
 
 const MIN_CHARACTER_COUNT = 10;
 
 /** Counts the code points of the NFC form, from which the key is derived. */
-export const passphraseSchema = z
-  .string()
-  .normalize('NFC')
-  .refine(
-    text => Array.from(text).length >= MIN_CHARACTER_COUNT,
-    'passphrase_too_short',
-  );
+export const passphraseSchema = nfcTextSchema.refine(
+  text => Array.from(text).length >= MIN_CHARACTER_COUNT,
+  'passphrase_too_short',
+);
 
 export const confirmedPassphraseSchema = z
   .object({
     passphrase: passphraseSchema,
-    confirmation: z.string().normalize('NFC'),
+    confirmation: nfcTextSchema,
   })
   .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
     path: ['confirmation'],
-    error: 'passphrase_mismatch',
+    message: 'passphrase_mismatch',
   });
