@@ -26,6 +26,8 @@ async function buildPdf({
       title,
       subtitle: title,
       tables: [],
+      continuationLabel: '',
+      notesTitle: '',
       notes: [],
       substitutionNote: '',
       footer: '',

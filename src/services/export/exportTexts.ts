@@ -72,14 +72,13 @@ export function buildReportFrame(
   title: string,
   today: CalendarDate,
   attachedPageCount = 0,
-): Pick<
-  Report,
-  'language' | 'title' | 'footer' | 'substitutionNote' | 'formatPageNumber'
-> {
+): Omit<Report, 'orientation' | 'subtitle' | 'tables' | 'notes'> {
   return {
     language,
     title,
     footer: t('report.footer', { title, date: formatDate(today) }),
+    continuationLabel: t('report.continued'),
+    notesTitle: t('report.notes'),
     substitutionNote: t('report.substitutionNote'),
     formatPageNumber: (pageNumber, pageCount) =>
       t('report.pageNumber', {

@@ -15,7 +15,7 @@ import {
   type ExportTexts,
 } from './exportTexts';
 
-const COLUMN_WEIGHTS = { date: 68, provider: 140, cost: 70 };
+const COLUMN_WEIGHTS = { date: 68, provider: 150, cost: 68 };
 
 export function buildTaxReport(
   texts: ExportTexts,

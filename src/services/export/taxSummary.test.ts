@@ -137,6 +137,12 @@ describe('shareTaxSummary', () => {
     expect(await exportText()).toContain('€100.00 €70.00 €30.00');
   });
 
+  it('keeps the widest date on one line', async () => {
+    await addBill(context, { billDate: '2026-05-28' });
+
+    expect(await exportText()).toContain('28 May 2026');
+  });
+
   it('says how many bills lack a payment date', async () => {
     await addBill(context, { paidDate: '2026-10-05' });
     await addBill(context, { paidDate: null });

@@ -7,9 +7,11 @@ import {
   buildProgressOptions,
 } from '../../../test/export/exportDocuments';
 import { readPageTexts } from '../../../test/export/parsePdf';
+import { readFixture } from '../../../test/fixtures/readFixture';
 import { addBill } from '../../../test/household';
 import { openTestDevice, type OpenTestDevice } from '../../../test/testDevice';
 import { readDocument } from '../documents/readDocument';
+import { storeDraftDocument } from '../documents/storeDocument';
 import { sharePackages } from './sharePackages';
 
 const LIMIT_BYTES = 1_000_000;
@@ -61,6 +63,21 @@ describe('the size limit of a finished package', () => {
       expect(await exportFiles(device)).toMatchObject([expectedFile]);
     },
   );
+
+  it('holds for the largest scan that is not reported as oversized', async () => {
+    const device = await openTestDevice({ isPremium: true });
+    const bytes = new Uint8Array(999_000);
+    bytes.set(readFixture('inputs/scan-exif-orientation-6.jpg'));
+    const { id } = await storeDraftDocument(device.context, {
+      kind: 'image',
+      fileName: 'scan.jpg',
+      pageCount: 1,
+      bytes,
+    });
+    await addBill(device.context, { documentIds: [id] });
+
+    expect(await exportFiles(device)).toMatchObject([{ isWithinLimit: true }]);
+  });
 
   it('splits a package that is larger than estimated', async () => {
     const device = await openTestDevice({ isPremium: true });

@@ -13,8 +13,6 @@ export async function appendJpeg(
   jpegBytes: Uint8Array,
 ): Promise<void> {
   const image = await output.embedJpg(jpegBytes);
-  // Creates the image stream now, so that `replaceRawStreams` finds it.
-  await image.embed();
   const [shortEdge, longEdge] = PageSizes.A4;
   const page = output.addPage(
     image.width > image.height ? [longEdge, shortEdge] : [shortEdge, longEdge],

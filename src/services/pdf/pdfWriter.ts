@@ -6,11 +6,13 @@ import type { ProgressOptions } from '../../types/progress';
 import { assertNotCancelled } from '../../utils/cancellation';
 import { appendJpeg } from './appendJpeg';
 import { appendPdf } from './appendPdf';
-import { replaceRawStreams } from './blockCopyStream';
 import { drawPage } from './report/drawPage';
 import { layoutReport } from './report/layoutReport';
 import type { Report } from './report/report';
 import { embedReportFonts } from './report/reportFonts';
+
+/** Saving waits for a timer after this many objects. */
+const OBJECTS_PER_TICK = 200;
 
 export interface PdfWriter {
   /** `buildReport` receives the report's own page count, for page references. */
@@ -69,8 +71,12 @@ export async function createPdfWriter(): Promise<PdfWriter> {
     },
 
     saveBytes() {
-      replaceRawStreams(output.context);
-      return output.save({ updateFieldAppearances: false });
+      // Compressing object streams is slow, and saves little beside scans and fonts.
+      return output.save({
+        useObjectStreams: false,
+        objectsPerTick: OBJECTS_PER_TICK,
+        updateFieldAppearances: false,
+      });
     },
   };
 }

@@ -2,6 +2,10 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { readFixture } from '../../../test/fixtures/readFixture';
 import { preparePdf } from './preparePdf';
 
+function appendText(fixturePath: string, text: string): Uint8Array {
+  return new Uint8Array([...readFixture(fixturePath), ...Buffer.from(text)]);
+}
+
 describe('preparePdf', () => {
   it.each(['filled-form.pdf', 'image-only.pdf', 'rotated-90.pdf'])(
     'returns the unencrypted %s unchanged',
@@ -48,6 +52,33 @@ describe('preparePdf', () => {
       await expect(result).rejects.toMatchObject({ code });
     },
   );
+
+  it.each([
+    ['padding', '\0'.repeat(4_096)],
+    ['an HTML page', '<p>Portal 12</p>\n'.repeat(300)],
+  ])('accepts %s after the end marker', async (_, suffix) => {
+    const result = preparePdf(appendText('inputs/filled-form.pdf', suffix));
+
+    await expect(result).resolves.toMatchObject({ pageCount: 1 });
+  });
+
+  it('rejects an incomplete update after the end marker as pdf_truncated', async () => {
+    const result = preparePdf(
+      appendText('inputs/filled-form.pdf', '\n6 0 obj\n<< /V (Eri'),
+    );
+
+    await expect(result).rejects.toMatchObject({ code: 'pdf_truncated' });
+  });
+
+  it('rejects a PDF that lacks a page object as pdf_damaged', async () => {
+    const document = await PDFDocument.create();
+    document.addPage();
+    document.context.delete(document.addPage().ref);
+
+    const result = preparePdf(await document.save());
+
+    await expect(result).rejects.toMatchObject({ code: 'pdf_damaged' });
+  });
 
   it('rejects an empty file as pdf_invalid', async () => {
     const result = preparePdf(new Uint8Array());

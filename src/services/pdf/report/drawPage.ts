@@ -1,11 +1,12 @@
 import {
   beginText,
   colorString,
+  colorToComponents,
   endText,
   fill,
   moveText,
   rectangle,
-  setFillingColor,
+  setFillingRgbColor,
   setFontAndSize,
   showText,
   type PDFDocument,
@@ -37,9 +38,9 @@ export function drawPage(
       getColorOperator(color),
       rectangle(
         PAGE_MARGIN,
-        roundLength(bottomY),
-        roundLength(width - 2 * PAGE_MARGIN),
-        roundLength(bandHeight),
+        roundOperand(bottomY),
+        roundOperand(width - 2 * PAGE_MARGIN),
+        roundOperand(bandHeight),
       ),
       fill(),
     );
@@ -63,8 +64,8 @@ export function drawPage(
       page.pushOperators(
         beginText(),
         moveText(
-          roundLength(PAGE_MARGIN + left),
-          roundLength(topY - top - style.fontSize),
+          roundOperand(PAGE_MARGIN + left),
+          roundOperand(topY - top - style.fontSize),
         ),
         showText(fonts[style.weight].encodeText(text)),
         endText(),
@@ -82,10 +83,17 @@ export function drawPage(
 }
 
 function createColorOperator(color: ColorName): PDFOperator {
-  return setFillingColor(colorString(LIGHT_COLORS[color]).rgb);
+  const [red = 0, green = 0, blue = 0] = colorToComponents(
+    colorString(LIGHT_COLORS[color]).rgb,
+  );
+  return setFillingRgbColor(
+    roundOperand(red),
+    roundOperand(green),
+    roundOperand(blue),
+  );
 }
 
 /** Two decimals keep the page's content stream short. */
-function roundLength(points: number): number {
-  return Math.round(points * 100) / 100;
+function roundOperand(operand: number): number {
+  return Math.round(operand * 100) / 100;
 }

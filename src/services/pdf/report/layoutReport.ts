@@ -37,14 +37,13 @@ export function layoutReport(report: Report, fonts: ReportFonts): PageLayout[] {
     layoutRow(context, 'title', [report.title]),
     layoutRow(context, 'subtitle', [report.subtitle]),
   ];
-  const notes = listNotes(report, fonts).map(note =>
-    layoutRow(context, 'note', [note]),
-  );
   const pages = paginateGroups(
     [
       { rows: heading },
-      ...report.tables.flatMap(table => layoutTable(context, table)),
-      { rows: notes },
+      ...report.tables.flatMap(table =>
+        layoutTable(context, table, report.continuationLabel),
+      ),
+      { rows: layoutNotes(context, report) },
     ],
     height - 2 * PAGE_MARGIN - FOOTER_HEIGHT,
   );
@@ -57,25 +56,40 @@ export function layoutReport(report: Report, fonts: ReportFonts): PageLayout[] {
   });
 }
 
-function listNotes(report: Report, fonts: ReportFonts): string[] {
+function layoutNotes(context: LayoutContext, report: Report): RowLayout[] {
   const tableTexts = report.tables.flatMap(table => [
     table.title,
     ...table.rows.flat(2),
   ]);
-  return tableTexts.every(fonts.regular.canPrint)
+  const notes = tableTexts.every(context.fonts.regular.canPrint)
     ? report.notes
     : [...report.notes, report.substitutionNote];
+  if (notes.length === 0) {
+    return [];
+  }
+  return [
+    layoutRow(context, 'sectionTitle', [report.notesTitle]),
+    ...notes.map(note => layoutRow(context, 'note', [note])),
+  ];
 }
 
 /** Keeps the header with the first row, and the total with the last. */
 function layoutTable(
   context: LayoutContext,
   { title, columns, rows, totalRow }: Table,
+  continuationLabel: string,
 ): RowGroup[] {
   const columnTitles = columns.map(column => column.title);
-  const header = [
-    layoutRow(context, 'tableTitle', [title]),
-    layoutRow(context, 'columnTitles', columnTitles, columns),
+  const columnTitleRow = layoutRow(
+    context,
+    'columnTitles',
+    columnTitles,
+    columns,
+  );
+  const header = [layoutRow(context, 'sectionTitle', [title]), columnTitleRow];
+  const repeatedHeader = [
+    layoutRow(context, 'sectionTitle', [`${title} ${continuationLabel}`]),
+    columnTitleRow,
   ];
   return rows.map((cells, rowIndex) => {
     const groupRows = [layoutRow(context, 'body', cells, columns)];
@@ -84,7 +98,7 @@ function layoutTable(
     }
     return rowIndex === 0
       ? { rows: [...header, ...groupRows] }
-      : { rows: groupRows, repeatedHeader: header };
+      : { rows: groupRows, repeatedHeader };
   });
 }
 

@@ -34,7 +34,7 @@ const DETAIL: RowStyle = { ...BODY, fontSize: 8, color: 'textSecondary' };
 const ROW_STYLES = {
   title: { ...EMPHASIS, fontSize: 20, color: 'primary', paddingBottom: 0 },
   subtitle: { ...DETAIL, fontSize: 10, paddingBottom: 0 },
-  tableTitle: { ...EMPHASIS, fontSize: 12, paddingTop: 16, paddingBottom: 6 },
+  sectionTitle: { ...EMPHASIS, fontSize: 12, paddingTop: 16, paddingBottom: 6 },
   columnTitles: {
     ...EMPHASIS,
     fontSize: 8,

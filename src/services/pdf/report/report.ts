@@ -25,10 +25,13 @@ export interface Report {
   title: string;
   subtitle: string;
   tables: Table[];
+  notesTitle: string;
   /** Paragraphs after the last table. */
   notes: string[];
   /** Added to `notes` when the font lacks a character of the tables. */
   substitutionNote: string;
+  /** Follows a table's title on its later pages. */
+  continuationLabel: string;
   footer: string;
   formatPageNumber: (pageNumber: number, pageCount: number) => string;
 }
