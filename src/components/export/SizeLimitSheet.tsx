@@ -35,6 +35,7 @@ export function SizeLimitSheet({ initialMegabytes, onChange, onClose }: Props) {
   return (
     <BottomSheet
       sheet={sheet}
+      hasUnsavedInput={megabytes !== initialMegabytes}
       title={t('options.limit')}
       message={t('options.limitMessage')}
       actions={

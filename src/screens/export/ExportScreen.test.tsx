@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs';
 import { getStoredPath } from '../../../test/documents';
 import { addTextPdf } from '../../../test/export/exportDocuments';
 import { addBill } from '../../../test/household';
+import { savePlan } from '../../../test/premium';
 import {
   pressButton,
   pressControl,
@@ -87,6 +88,29 @@ describe('the package export', () => {
     await typeText('Maximum size', '51');
 
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  });
+
+  it('asks before discarding a changed limit', async () => {
+    await openExportScreen(await openDeviceWithBill());
+
+    await pressButton(/^Size per file/);
+    await typeText('Maximum size', '7');
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('warns before sharing that the insurer package may cost the refund', async () => {
+    const device = await openDeviceWithBill();
+    await savePlan(device.context, { expectedRefundCents: 40_000 });
+    await openExportScreen(device);
+
+    await pressButton(/^Recipient/);
+    await pressControl('radio', 'Insurer');
+
+    expect(
+      await screen.findByText(/may cost the expected €400.00/),
+    ).toBeOnTheScreen();
   });
 
   it('names a document that is not on this device', async () => {

@@ -7,8 +7,7 @@ import { TaxSummaryView } from '../../components/export/TaxSummaryView';
 import { getYear } from '../../domain/calendarDate';
 import { DEFAULT_PACKAGE_OPTIONS } from '../../domain/export/packageOptions';
 import type { TaxSummaryOptions } from '../../domain/export/taxSummary';
-import { useServiceContext } from '../../hooks/useRuntime';
-import { getToday } from '../../services/context';
+import { useToday } from '../../hooks/useStore';
 import { useListExportYearsQuery } from '../../store/api/exportEndpoints';
 import { useListProfilesQuery } from '../../store/api/profileEndpoints';
 
@@ -16,16 +15,16 @@ const OUTPUTS = ['packages', 'taxSummary'] as const;
 
 export function ExportScreen() {
   const { t } = useTranslation('export');
-  const context = useServiceContext();
+  const today = useToday();
   const profilesQuery = useListProfilesQuery();
   const yearsQuery = useListExportYearsQuery();
   const [output, setOutput] = useState<(typeof OUTPUTS)[number]>('packages');
   const [packageOptions, setPackageOptions] = useState(DEFAULT_PACKAGE_OPTIONS);
-  const [taxOptions, setTaxOptions] = useState<TaxSummaryOptions>(() => ({
-    year: getYear(getToday(context)),
+  const [taxOptions, setTaxOptions] = useState<TaxSummaryOptions>({
+    year: getYear(today),
     profileIds: null,
     dateBasis: 'billDate',
-  }));
+  });
 
   if (!profilesQuery.data || !yearsQuery.data) {
     return (

@@ -8,6 +8,7 @@ import {
   addProfile,
   submitBill,
 } from '../../../test/household';
+import { savePlan } from '../../../test/premium';
 import { openTestDevice } from '../../../test/testDevice';
 import type { PackageOptions } from '../../domain/export/packageOptions';
 import type { BillInput } from '../../domain/records/bill';
@@ -150,5 +151,35 @@ describe('getPackagePreview', () => {
     await expect(getPreview({ limitMegabytes })).rejects.toMatchObject({
       code: 'invalid_input',
     });
+  });
+});
+
+describe('an expected premium refund', () => {
+  let billId: string;
+
+  beforeEach(async () => {
+    billId = await addBillWithDocument();
+    await savePlan(context, { expectedRefundCents: 40_000 });
+  });
+
+  it('is at risk from a package for the insurer', async () => {
+    const { refundsAtRisk } = await getPreview({ payer: 'insurer' });
+
+    expect(refundsAtRisk).toMatchObject([{ expectedRefundCents: 40_000 }]);
+  });
+
+  it('is not at risk from a package for the benefits office', async () => {
+    const { refundsAtRisk } = await getPreview({ payer: 'benefits' });
+
+    expect(refundsAtRisk).toEqual([]);
+  });
+
+  it('is not at risk from a deselected bill', async () => {
+    const { refundsAtRisk } = await getPreview({
+      payer: 'insurer',
+      deselectedIds: [billId],
+    });
+
+    expect(refundsAtRisk).toEqual([]);
   });
 });

@@ -13,7 +13,9 @@ import {
 } from '../../domain/export/planPackages';
 import type { Payer } from '../../domain/payer';
 import { parseInput } from '../../domain/validation';
+import { getIds } from '../../utils/collections';
 import type { ServiceContext } from '../context';
+import { listRefundsAtRisk, type RefundAtRisk } from '../refundPlans';
 import { listBillEntries, listNoticeEntries } from './packageEntries';
 import { createPackageTexts, getPackageFileName } from './packageIndex';
 
@@ -33,6 +35,8 @@ export interface PackagePreview {
   selectableEntries: PackageEntry[];
   entriesWithoutDocument: PackageEntry[];
   heldBillCount: number;
+  /** The premium refunds that sending `packages` may cost. */
+  refundsAtRisk: RefundAtRisk[];
   packages: NamedPackage[];
 }
 
@@ -53,19 +57,26 @@ export async function getPackagePreview(
     entries.push(...(await listNoticeEntries(database, bills, options)));
   }
 
-  const selectedEntries = entries.filter(
+  const selectableEntries = entries.filter(entry => entry.documents.length > 0);
+  const selectedEntries = selectableEntries.filter(
     entry => !options.deselectedIds.includes(entry.id),
   );
+  const selectedIds = new Set(getIds(selectedEntries));
+  const selectedBills = bills.filter(bill => selectedIds.has(bill.id));
   const texts = createPackageTexts();
   return {
     options,
-    selectableEntries: entries.filter(entry => entry.documents.length > 0),
+    selectableEntries,
     entriesWithoutDocument: entries.filter(
       entry => entry.documents.length === 0,
     ),
     heldBillCount: bills.filter(bill =>
       isHeldBack(bill, bill.claims[options.payer]),
     ).length,
+    refundsAtRisk:
+      options.payer === 'insurer'
+        ? await listRefundsAtRisk(database, selectedBills)
+        : [],
     packages: planPackages(selectedEntries, options).map(plannedPackage => ({
       ...plannedPackage,
       fileName: getPackageFileName(texts, plannedPackage, options),

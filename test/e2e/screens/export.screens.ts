@@ -51,6 +51,16 @@ test('package options', async ({ app }) => {
   await app.checkScreen('export-empty', t('export:packages.empty.title'));
 });
 
+test('packages for the insurer', async ({ app }) => {
+  const { t } = app;
+  await pressRow(app, t('export:options.payer'));
+  await app.pressControl(t('common:payer.insurer'), 'radio');
+  await app.checkScreen(
+    'export-insurer',
+    t('export:packages.heldBack', { count: 4 }),
+  );
+});
+
 test('packages', async ({ app, page }) => {
   const { t } = app;
   await attachLargePdf(app, page);
