@@ -15,18 +15,23 @@ import { FileTextIcon, InfinityIcon, RefreshCwIcon, ScaleIcon } from '../icons';
 interface Props {
   /** The feature that the user tried to use. */
   reason?: PremiumFeature;
+  isViewer: boolean;
 }
 
 const FEATURES = [
-  { name: 'unlimited', icon: InfinityIcon },
-  { name: 'recommendation', icon: ScaleIcon },
-  { name: 'export', icon: FileTextIcon },
-  { name: 'sync', icon: RefreshCwIcon },
+  { name: 'unlimited', icon: InfinityIcon, isOwnerOnly: true },
+  { name: 'recommendation', icon: ScaleIcon, isOwnerOnly: false },
+  { name: 'export', icon: FileTextIcon, isOwnerOnly: false },
+  { name: 'sync', icon: RefreshCwIcon, isOwnerOnly: true },
 ] as const;
 
-export function PremiumOffer({ reason }: Props) {
+export function PremiumOffer({ reason, isViewer }: Props) {
   const { t } = useTranslation('premium');
   const isNarrow = useIsNarrow();
+  const reasonKey = isViewer ? 'viewer' : (reason ?? 'general');
+  const features = FEATURES.filter(
+    feature => !isViewer || !feature.isOwnerOnly,
+  );
   return (
     <>
       <Card variant="hero">
@@ -42,7 +47,7 @@ export function PremiumOffer({ reason }: Props) {
             {t('headline')}
           </AppText>
           <AppText variant="secondary" color="onHeroSecondary">
-            {t(`reason.${reason ?? 'general'}`, {
+            {t(`reason.${reasonKey}`, {
               billLimit: FREE_BILL_LIMIT,
               profileLimit: FREE_PROFILE_LIMIT,
             })}
@@ -51,7 +56,7 @@ export function PremiumOffer({ reason }: Props) {
       </Card>
       <Card>
         <Column gap="md">
-          {FEATURES.map(({ name, icon }) => (
+          {features.map(({ name, icon }) => (
             <Row key={name} gap="md">
               <IconTile icon={icon} />
               <Column isFlexible>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useCanEdit } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useLanguage';
 import type { RefundOverview } from '../../services/yearOverview';
@@ -15,25 +16,28 @@ const APPEARANCES = {
   submit_now: { tone: 'info', icon: SendIcon },
 } as const;
 
-/** Without Premium, it links to the paywall instead. */
+/** Without Premium, it links to the paywall instead, except on a viewer device. */
 export function RecommendationBanner({ refund }: Props) {
   const { t } = useTranslation('year');
   const { formatAmount } = useFormats();
   const navigation = useAppNavigation();
+  const canEdit = useCanEdit();
   const { plan, recommendation, submissionYieldCents } = refund;
 
   if (recommendation === null) {
     return (
-      <Banner
-        tone="primary"
-        icon={ScaleIcon}
-        message={t('recommendation.locked')}
-        action={{
-          label: t('recommendation.unlock'),
-          onPress: () =>
-            navigation.navigate('Paywall', { reason: 'recommendation' }),
-        }}
-      />
+      canEdit && (
+        <Banner
+          tone="primary"
+          icon={ScaleIcon}
+          message={t('recommendation.locked')}
+          action={{
+            label: t('recommendation.unlock'),
+            onPress: () =>
+              navigation.navigate('Paywall', { reason: 'recommendation' }),
+          }}
+        />
+      )
     );
   }
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addProfile } from '../../../test/household';
 import { pressButton, renderApp, suspendApp } from '../../../test/renderApp';
 import { openTestDevice, type OpenTestDevice } from '../../../test/testDevice';
+import { updateDeviceState } from '../../db/deviceState';
 import { AppError } from '../../domain/errors';
 import {
   DEFAULT_PREFERENCES,
@@ -25,6 +26,15 @@ function findUnlockedHeading() {
 beforeEach(async () => {
   device = await openTestDevice();
   await addProfile(device.context);
+});
+
+it('lists only the features that a viewer can use', async () => {
+  await updateDeviceState(device.context.database, { syncRole: 'viewer' });
+
+  await openPaywall();
+
+  expect(await screen.findByText(/does not let you edit/)).toBeOnTheScreen();
+  expect(screen.queryByText('No limits')).toBeNull();
 });
 
 describe('the price request', () => {

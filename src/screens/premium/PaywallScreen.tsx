@@ -19,6 +19,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation('premium');
   const { data: access } = useGetAccessQuery();
   const isPremium = access?.isPremium ?? false;
+  const isViewer = access?.syncRole === 'viewer';
   const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
   // A purchase can complete in the background, with the user's action still to continue.
   useRetainedScreen(isPremium);
@@ -40,7 +41,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
             icon={BadgeCheckIcon}
             tone="success"
             title={t('unlocked.title')}
-            message={t('unlocked.message')}
+            message={t(
+              isViewer ? 'unlocked.viewerMessage' : 'unlocked.message',
+            )}
           />
         </ScrollContent>
       </ScreenLayout>
@@ -53,7 +56,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       footer={hasFooter && <PurchaseActions />}
     >
       <ScrollContent>
-        <PremiumOffer reason={route.params?.reason} />
+        <PremiumOffer reason={route.params?.reason} isViewer={isViewer} />
         {!hasFooter && <PurchaseActions />}
       </ScrollContent>
     </ScreenLayout>

@@ -120,6 +120,15 @@ describe('with a refund of 400 € and 500 € held back', () => {
     expect(screen.queryByText(/^Recommendation/)).toBeNull();
   });
 
+  it('offers a viewer no purchase', async () => {
+    await revokePremium(device);
+    await updateDeviceState(context.database, { syncRole: 'viewer' });
+
+    await openYearOverview(device);
+
+    expect(screen.queryByRole('button', { name: /Premium/ })).toBeNull();
+  });
+
   it('shows the recommendation after a purchase', async () => {
     await revokePremium(device);
     await openYearOverview(device);
