@@ -80,11 +80,16 @@ export function calculateTotalCosts(
     withheldCents,
     outOfPocketCents:
       sumCents(billCosts, costs => costs.outOfPocketCents) +
-      withheldCents.benefits +
-      withheldCents.insurer,
+      sumWithheldCents({ withheldCents }),
     pendingCents: sumCents(billCosts, costs => costs.pendingCents),
     heldBackCents: sumCents(billCosts, costs => costs.heldBackCents),
   };
+}
+
+export function sumWithheldCents({
+  withheldCents,
+}: Pick<Costs, 'withheldCents'>): number {
+  return withheldCents.benefits + withheldCents.insurer;
 }
 
 export function calculatePayerPayments(costs: Costs): PayerPayments {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { sumWithheldCents } from '../../domain/export/costColumns';
+import { sumWithheldCents } from '../../domain/costs';
 import type { TaxSummary } from '../../domain/export/taxSummary';
 import { PAYERS } from '../../domain/payer';
 import { useFormats } from '../../hooks/useLanguage';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   calculatePayerPayments,
   calculateProgressPercent,
+  sumWithheldCents,
   type Costs,
 } from '../../domain/costs';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -102,14 +103,10 @@ function CostShares({ costs }: Pick<Props, 'costs'>) {
 
 function OutOfPocketParts({ costs }: Pick<Props, 'costs'>) {
   const { t } = useTranslation('year');
-  const { pendingCents, heldBackCents, withheldCents } = costs;
   const parts = [
-    { label: t('costs.pending'), cents: pendingCents },
-    { label: t('costs.heldBack'), cents: heldBackCents },
-    {
-      label: t('costs.withheld'),
-      cents: withheldCents.benefits + withheldCents.insurer,
-    },
+    { label: t('costs.pending'), cents: costs.pendingCents },
+    { label: t('costs.heldBack'), cents: costs.heldBackCents },
+    { label: t('costs.withheld'), cents: sumWithheldCents(costs) },
   ].filter(part => part.cents > 0);
   if (parts.length === 0) {
     return null;

@@ -1,4 +1,4 @@
-import type { Costs } from '../costs';
+import { sumWithheldCents, type Costs } from '../costs';
 
 /** The amount columns of the tax summary, in the order of both its formats. */
 export const COST_COLUMNS = [
@@ -22,8 +22,4 @@ export function listColumnCents(costs: Costs): number[] {
     heldBack: costs.heldBackCents,
   };
   return COST_COLUMNS.map(column => centsByColumn[column]);
-}
-
-export function sumWithheldCents({ withheldCents }: Costs): number {
-  return withheldCents.benefits + withheldCents.insurer;
 }
