@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../components/common/Banner';
 import { ConfirmationSheet } from '../components/common/ConfirmationSheet';
-import { CloudOffIcon } from '../components/icons';
+import { CloudOffIcon, CloudUploadIcon } from '../components/icons';
 import { leaveHousehold, stopSync } from '../services/sync/endSync';
+import { useGetSyncStatusQuery } from '../store/api/syncEndpoints';
 import { useServiceContext } from './useRuntime';
 import { useToast } from './useToast';
 
@@ -23,6 +25,8 @@ export function useSyncTermination(
   const { t } = useTranslation('sync');
   const context = useServiceContext();
   const { showConfirmation, showError } = useToast();
+  const pendingChangeCount =
+    useGetSyncStatusQuery().data?.pendingChangeCount ?? 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const [isTerminating, setIsTerminating] = useState(false);
 
@@ -50,7 +54,15 @@ export function useSyncTermination(
         confirmLabel={t(`end.${kind}.confirm`)}
         onConfirm={() => void terminateSync()}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {kind === 'disconnect' && pendingChangeCount > 0 && (
+          <Banner
+            tone="warning"
+            icon={CloudUploadIcon}
+            message={t('end.disconnect.pending', { count: pendingChangeCount })}
+          />
+        )}
+      </ConfirmationSheet>
     ),
   };
 }

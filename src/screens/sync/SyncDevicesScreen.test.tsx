@@ -14,6 +14,7 @@ import {
   openSyncDevice,
   type SyncTestDevice,
 } from '../../../test/syncDevices';
+import { rejectWithTimeout } from '../../../test/syncFaults';
 
 let owner: SyncTestDevice;
 
@@ -62,4 +63,16 @@ it('disconnects this device while another owner device remains', async () => {
   await pressButton('Disconnect');
 
   expect(await screen.findByText('Set up sync')).toBeOnTheScreen();
+});
+
+it('warns about a pending change before it disconnects this device', async () => {
+  await openMember(owner, 'owner');
+  owner.backend.pushChange = rejectWithTimeout;
+  await openDeviceList();
+
+  await pressButton('Disconnect this device');
+
+  expect(
+    await screen.findByText(/^1 change has not been uploaded/),
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,8 @@
-import { readHousehold } from '../../../test/backups';
+import {
+  BACKUP_FIXTURE_PATH,
+  importBackup,
+  readHousehold,
+} from '../../../test/backups';
 import {
   createFakeSyncServer,
   type FakeSyncServer,
@@ -75,6 +79,19 @@ describe.each([
 
     expect(await listSyncLogEntries(owner.context)).toEqual([]);
   });
+});
+
+it('keeps a sync in flight from adding records to an imported backup', async () => {
+  const tablet = await openMember(owner, 'owner');
+  runDuringNextPull(tablet, () =>
+    importBackup(tablet.context, BACKUP_FIXTURE_PATH),
+  );
+
+  await syncDevices(tablet);
+
+  const billIds = await listBillIds(tablet.context, {});
+  expect(billIds).toHaveLength(2);
+  expect(billIds).not.toContain(billId);
 });
 
 describe('stopSync', () => {
