@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import type { Cryptography } from '../../src/types/cryptography';
 import type { AppPlatform } from '../../src/types/platform';
 import { createEmulatorConnector } from '../firebase/createEmulatorConnector';
 import { EMULATOR_HOST } from '../firebase/emulatorProjects';
@@ -51,7 +52,8 @@ export function createBrowserDevice(deviceName: string): BrowserDevice {
       getLocale: () => navigator.language,
       openSystemSettings: () => Promise.resolve(),
     },
-    cryptography: crypto,
+    // The DOM's types exclude views of a SharedArrayBuffer, which the app never creates.
+    cryptography: crypto as Cryptography,
     databaseDriver: createSqlJsDriver(fileSystem),
     keystore: createBrowserKeystore(deviceName),
     keyValueStorage: createBrowserKeyValueStorage(deviceName),

@@ -21,6 +21,8 @@ export type WithEmptyFields<Input, Fields extends keyof Input> = Omit<
 
 export interface Form<Values> {
   values: Values;
+  /** As they were when the form opened. */
+  initialValues: Values;
   isDirty: boolean;
   isSubmitting: boolean;
   submitCount: number;
@@ -130,6 +132,7 @@ export function useForm<Values extends object, Output>({
 
   return {
     values: formik.values,
+    initialValues: formik.initialValues,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     submitCount: formik.submitCount,

@@ -12,6 +12,13 @@ import { indexById } from '../utils/collections';
 import type { ServiceContext } from './context';
 import { createMetadata, markDeleted } from './editRecords';
 
+export interface AttachmentChanges {
+  /** The documents to attach or keep, in display order. */
+  documentIds: readonly string[];
+  /** Explicit, so that a document that arrived by sync during the edit stays. */
+  removedDocumentIds?: readonly string[];
+}
+
 export async function listAttachments(
   database: Database,
   ownerId: string,
@@ -19,12 +26,11 @@ export async function listAttachments(
   return (await selectDocuments(database, [ownerId])).map(toDocumentSummary);
 }
 
-/** Returns the records that make `documentIds` the documents of `owner`, in that order. */
 export async function buildAttachmentRecords(
   context: ServiceContext,
   transaction: Database,
   owner: DocumentOwner,
-  documentIds: readonly string[],
+  { documentIds, removedDocumentIds = [] }: AttachmentChanges,
 ): Promise<DocumentRecord[]> {
   const storedDocuments = indexById(
     await selectRecords(transaction, 'documents', documentIds),
@@ -39,7 +45,7 @@ export async function buildAttachmentRecords(
 
   const currentDocuments = await selectDocuments(transaction, [owner.ownerId]);
   const removedDocuments = currentDocuments
-    .filter(document => !documentIds.includes(document.id))
+    .filter(document => removedDocumentIds.includes(document.id))
     .map(document => markDeleted(context, document));
   return [...attachedDocuments, ...removedDocuments];
 }

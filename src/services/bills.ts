@@ -14,15 +14,14 @@ import {
   positiveCentsSchema,
 } from '../domain/validation';
 import { assertFeatureAvailable } from './access';
-import { buildAttachmentRecords } from './attachments';
+import { buildAttachmentRecords, type AttachmentChanges } from './attachments';
 import type { ServiceContext } from './context';
 import { createMetadata, editRecords, markDeleted } from './editRecords';
 
-interface SaveBillRequest {
+interface SaveBillRequest extends AttachmentChanges {
   /** `null` creates a bill. */
   billId: string | null;
   input: BillInput;
-  documentIds: string[];
 }
 
 interface SetPaidDateRequest {
@@ -66,7 +65,7 @@ export async function saveBill(
         context,
         transaction,
         owner,
-        request.documentIds,
+        request,
       ),
     };
   });

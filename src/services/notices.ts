@@ -16,15 +16,14 @@ import {
   type NoticeVersion,
 } from '../domain/settlements';
 import { parseInput } from '../domain/validation';
-import { buildAttachmentRecords } from './attachments';
+import { buildAttachmentRecords, type AttachmentChanges } from './attachments';
 import type { ServiceContext } from './context';
 import { createMetadata, editRecords, markDeleted } from './editRecords';
 
-interface SaveNoticeRequest {
+interface SaveNoticeRequest extends AttachmentChanges {
   /** `null` creates a notice. */
   noticeId: string | null;
   input: NoticeInput;
-  documentIds: string[];
 }
 
 /** Resolves the notice's id. An edit cannot change which notice it replaces. */
@@ -86,7 +85,7 @@ export async function saveNotice(
         context,
         transaction,
         owner,
-        request.documentIds,
+        request,
       ),
     };
   });

@@ -32,12 +32,12 @@ export interface CreateInviteRequest {
   encryptedDeviceName: string;
 }
 
-export interface Invite {
+interface Invite {
   /** Milliseconds since the Unix epoch, by the server's clock. */
   expiresAt: number;
 }
 
-export interface JoinResult extends Membership {
+interface JoinResult extends Membership {
   wrappedHouseholdKey: string;
 }
 

@@ -17,6 +17,7 @@ import { ListCard } from '../../components/common/Card';
 import { PendingScreen } from '../../components/common/PendingScreen';
 import { DocumentsField } from '../../components/forms/DocumentsField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { getAttachmentChanges } from '../../components/forms/getAttachmentChanges';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { SparklesIcon } from '../../components/icons';
 import { billInputSchema } from '../../domain/records/bill';
@@ -32,7 +33,6 @@ import {
 } from '../../store/api/billEndpoints';
 import { useListProfilesQuery } from '../../store/api/profileEndpoints';
 import type { ScreenProps } from '../../types/navigation';
-import { getIds } from '../../utils/collections';
 
 interface EditorProps {
   initialValues: BillFormValues;
@@ -73,11 +73,11 @@ function BillEditor({ initialValues, profiles, storedBill }: EditorProps) {
   const form = useForm({
     initialValues,
     schema: billInputSchema,
-    onSubmit: async (input, { documents }) => {
+    onSubmit: async (input, submittedValues) => {
       const { data: billId } = await saveBill({
         billId: storedBillId,
         input,
-        documentIds: getIds(documents),
+        ...getAttachmentChanges(form.initialValues, submittedValues),
       });
       if (billId) {
         exitEditor(

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { PendingScreen } from '../../components/common/PendingScreen';
 import { DocumentsField } from '../../components/forms/DocumentsField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { getAttachmentChanges } from '../../components/forms/getAttachmentChanges';
 import { PaperclipIcon, SparklesIcon } from '../../components/icons';
 import { BalanceSummary } from '../../components/notices/BalanceSummary';
 import { GrossProposalSheet } from '../../components/notices/GrossProposalSheet';
@@ -36,7 +37,6 @@ import {
   useSaveNoticeMutation,
 } from '../../store/api/noticeEndpoints';
 import type { ScreenProps } from '../../types/navigation';
-import { getIds } from '../../utils/collections';
 
 export function NoticeEditorScreen({ route }: ScreenProps<'NoticeEditor'>) {
   const {
@@ -100,7 +100,7 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
     const { data: noticeId } = await saveNotice({
       noticeId: values.id,
       input,
-      documentIds: getIds(values.documents),
+      ...getAttachmentChanges(form.initialValues, values),
     });
     if (noticeId) {
       // Going back from a new correction would show the amounts that it replaced.

@@ -40,7 +40,12 @@ const DELETIONS: [string, Deletion][] = [
     async (context, documentIds) => {
       const billId = await addBill(context, { documentIds });
       const input = await selectRecord(context.database, 'bills', billId);
-      return saveBill(context, { billId, input, documentIds: [] });
+      return saveBill(context, {
+        billId,
+        input,
+        documentIds: [],
+        removedDocumentIds: documentIds,
+      });
     },
   ],
 ];
