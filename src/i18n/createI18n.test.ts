@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { createI18n } from './createI18n';
 import { GERMAN_TEXTS } from './locales/de';
 import { ENGLISH_TEXTS } from './locales/en';
@@ -32,6 +33,25 @@ function listPlaceholders(texts: object): string[] {
     .sort();
 }
 
+/** One pattern per key-like literal in the source. `${...}` matches one part of a key. */
+function listKeyPatterns(): RegExp[] {
+  const source = readdirSync('src', { recursive: true, encoding: 'utf8' })
+    .filter(path => /(?<!\.test)\.tsx?$/.test(path))
+    .map(path =>
+      readFileSync(`src/${path}`, 'utf8').replace(/\$\{[^`}]*\}/g, '*'),
+    )
+    .join('\n');
+  const literals = new Set(source.match(/(?<=['`](\w+:)?)[\w.*]+(?=['`])/g));
+  return [...literals]
+    .filter(literal => /[a-z]/.test(literal))
+    .map(
+      literal =>
+        new RegExp(
+          `^${literal.replaceAll('.', '\\.').replaceAll('*', '\\w+')}$`,
+        ),
+    );
+}
+
 it('has the same keys in German and English', () => {
   expect(listKeys(GERMAN_TEXTS)).toEqual(listKeys(ENGLISH_TEXTS));
 });
@@ -61,4 +81,15 @@ it('inserts a value without HTML escaping', () => {
   const text = createI18n('de').t('unknownKey', '{{name}}', { name: 'R&V' });
 
   expect(text).toBe('R&V');
+});
+
+it('has no key that the source does not mention', () => {
+  const patterns = listKeyPatterns();
+
+  const unusedKeys = listKeys(ENGLISH_TEXTS).filter(qualifiedKey => {
+    const key = qualifiedKey.replace(/^\w+\.|_(one|other)$/g, '');
+    return !patterns.some(pattern => pattern.test(key));
+  });
+
+  expect(unusedKeys).toEqual([]);
 });
