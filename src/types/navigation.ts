@@ -36,7 +36,7 @@ export type RouteParameters = {
   YearOverview: undefined;
   /** `profileId` is `null` for the household's plan. */
   YearPlanEditor: { year: number; profileId: string | null };
-  Export: undefined;
+  Export: { taxYear: number } | undefined;
   /** `reason` is the feature that the user tried to use. */
   Paywall: { reason: PremiumFeature } | undefined;
   Settings: undefined;

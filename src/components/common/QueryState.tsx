@@ -1,7 +1,7 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/layout';
+import { MIN_HEIGHTS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
 import type { ServiceFailure } from '../../store/api/serviceApi';
 import { TriangleAlertIcon } from '../icons';
@@ -37,18 +37,23 @@ export function QueryState({ queries }: { queries: PendingQuery[] }) {
   );
 }
 
-export function Spinner() {
+/** Fills its container or, with `isInline`, replaces one control. */
+export function Spinner({ isInline }: { isInline?: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <ActivityIndicator
       aria-label={t('loading')}
       color={colors.primary}
-      style={styles.spinner}
+      style={isInline ? styles.inlineSpinner : styles.spinner}
     />
   );
 }
 
 const styles = StyleSheet.create({
   spinner: { flexGrow: 1, padding: SPACING.xl },
+  inlineSpinner: {
+    width: MIN_HEIGHTS.touchTarget,
+    height: MIN_HEIGHTS.touchTarget,
+  },
 });

@@ -10,10 +10,12 @@ import { ConfirmationSheet } from '../common/ConfirmationSheet';
 
 interface Props {
   hasUnsavedInput: boolean;
+  /** Replaces the texts about a form's input. */
+  question?: { title: string; message: string; cancelLabel: string };
 }
 
 /** Asks before the close button, the back gesture or Android's back button discards input. */
-export function DiscardGuard({ hasUnsavedInput }: Props) {
+export function DiscardGuard({ hasUnsavedInput, question }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -30,6 +32,7 @@ export function DiscardGuard({ hasUnsavedInput }: Props) {
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
         cancelLabel={t('discard.cancel')}
+        {...question}
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(undefined)}
       />
