@@ -72,5 +72,14 @@ export default defineConfig<AppOptions>({
         screenshotDirectory: `build/screenshots/${language}-${colorScheme}-${width}`,
       },
     })),
+    {
+      name: 'screenshots-de-large-text',
+      testMatch: /\.screens\.ts$/,
+      use: {
+        locale: 'de',
+        fontScale: 2,
+        screenshotDirectory: 'build/screenshots/de-large-text',
+      },
+    },
   ],
 });

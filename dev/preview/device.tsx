@@ -2,13 +2,15 @@ import { clear } from 'idb-keyval';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createBrowserDevice } from '../browser/createBrowserDevice';
+import { simulateFontScale } from '../browser/fontScale';
 import { openIndexedDb, removeLocalStorageItems } from '../browser/storage';
 import { loadDemoHousehold } from '../demo/loadDemoHousehold';
 import { createPurchaseId } from '../standIns/billing';
 
 /**
  * The browser's entry point. Query parameters: `device` names the storage,
- * `framed` adds safe-area insets, and `setup` (see `DeviceSetup`) runs once.
+ * `framed` adds safe-area insets, `fontScale` enlarges the text, and `setup`
+ * (see `DeviceSetup`) runs once.
  */
 async function startDevice(): Promise<void> {
   const url = new URL(location.href);
@@ -17,6 +19,9 @@ async function startDevice(): Promise<void> {
   url.searchParams.delete('setup');
   history.replaceState(null, '', url);
   document.body.classList.toggle('framed', url.searchParams.has('framed'));
+  if (url.searchParams.has('fontScale')) {
+    simulateFontScale(Number(url.searchParams.get('fontScale')));
+  }
 
   if (setup === 'lost-key') {
     removeLocalStorageItems(`${deviceName}/keystore/`);

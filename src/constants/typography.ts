@@ -55,3 +55,12 @@ export const TEXT_STYLES = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export const MAX_FONT_SCALE = 2;
+export const MAX_HEADER_FONT_SCALE = 1.3;
+const MAX_FONT_SIZE = 40;
+
+/** Large styles scale less than body text, as in both systems' own type scales. */
+export function getMaxFontScale(fontSize: number): number {
+  return Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / fontSize);
+}

@@ -13,18 +13,19 @@ type Namespace = keyof typeof ENGLISH_TEXTS;
 interface DriverOptions {
   locale: string;
   demoSetup: DeviceSetup;
+  fontScale: number;
   screenshotDirectory: string | null;
 }
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
-const CURRENT_TIME = '2026-11-23T10:00:00Z';
+const DEFAULT_TODAY = '2026-11-23';
 const NAMESPACES = Object.keys(ENGLISH_TEXTS) as [Namespace, ...Namespace[]];
 const TRANSITION_MS = 300;
 
 export function createAppDriver(
   page: Page,
-  { locale, demoSetup, screenshotDirectory }: DriverOptions,
+  { locale, demoSetup, fontScale, screenshotDirectory }: DriverOptions,
 ) {
   /** The open sheet, if there is one, else the screen. */
   const activeLayer = page.locator(
@@ -35,10 +36,13 @@ export function createAppDriver(
     return activeLayer.getByRole(role, { name, exact: true }).first();
   }
 
-  async function openApp(setup?: DeviceSetup): Promise<void> {
-    await page.clock.setSystemTime(CURRENT_TIME);
+  async function openApp(
+    setup?: DeviceSetup,
+    today = DEFAULT_TODAY,
+  ): Promise<void> {
+    await page.clock.setSystemTime(`${today}T10:00:00Z`);
     await page.goto(
-      getDeviceUrl({ deviceName: 'first', isFramed: true, setup }),
+      getDeviceUrl({ deviceName: 'first', isFramed: true, setup, fontScale }),
     );
     await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
   }

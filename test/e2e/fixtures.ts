@@ -3,6 +3,7 @@ import { createAppDriver, type AppDriver } from './appDriver';
 
 export interface AppOptions {
   demoSetup: 'demo' | 'extreme-demo';
+  fontScale: number;
   /** When set, `checkScreen` saves a screenshot there instead of running axe. */
   screenshotDirectory: string | null;
   /** Allows requests to the Firebase emulators, and their logged failures. */
@@ -12,11 +13,20 @@ export interface AppOptions {
 /** Each test fails on a console error and on a request beyond the preview's server. */
 export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
   demoSetup: ['demo', { option: true }],
+  fontScale: [1, { option: true }],
   screenshotDirectory: [null, { option: true }],
   isSyncOn: [false, { option: true }],
 
   app: async (
-    { page, baseURL, locale, demoSetup, screenshotDirectory, isSyncOn },
+    {
+      page,
+      baseURL,
+      locale,
+      demoSetup,
+      fontScale,
+      screenshotDirectory,
+      isSyncOn,
+    },
     provideFixture,
   ) => {
     const violations: string[] = [];
@@ -39,6 +49,7 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
       createAppDriver(page, {
         locale: locale ?? 'en',
         demoSetup,
+        fontScale,
         screenshotDirectory,
       }),
     );

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { TEXT_STYLES, type TextVariant } from '../../constants/typography';
+import {
+  getMaxFontScale,
+  TEXT_STYLES,
+  type TextVariant,
+} from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 interface Props extends TextProps {
@@ -9,10 +13,6 @@ interface Props extends TextProps {
   color?: ColorName;
   isCentered?: boolean;
 }
-
-/** Large styles scale less than body text, as in both systems' own type scales. */
-const MAX_FONT_SIZE = 40;
-const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = 'body',
@@ -33,10 +33,7 @@ export function AppText({
   return (
     <Text
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={Math.min(
-        MAX_FONT_SCALE,
-        MAX_FONT_SIZE / textStyle.fontSize,
-      )}
+      maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
       style={[
         styles.text,
         textStyle,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { ChevronLeftIcon, XIcon } from '../icons';
@@ -37,7 +38,7 @@ export function ScreenHeader({
             // A single word shrinks instead of breaking.
             numberOfLines={title.includes(' ') ? 2 : 1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </AppText>

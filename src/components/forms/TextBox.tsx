@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
 import { MIN_HEIGHTS, SPACING } from '../../constants/layout';
-import { TEXT_STYLES } from '../../constants/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { INPUT_PADDING, InputBox } from './InputBox';
@@ -39,7 +39,7 @@ export function TextBox({
     <InputBox hasError={hasError} isFocused={isFocused}>
       <MaskInput
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         // A multiline input then grows, and iOS scrolls the form to its cursor.
