@@ -14,8 +14,8 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { OperationProgress } from '../common/OperationProgress';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { OperationFooter } from '../export/OperationFooter';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { FormContent } from '../forms/FormContent';
 import { PasswordField } from '../forms/PasswordField';
@@ -53,19 +53,17 @@ export function ExportPassphraseStep({ onExported }: Props) {
     <ScreenLayout
       title={t('export.title')}
       footer={
-        fraction === null ? (
+        <OperationFooter
+          fraction={fraction}
+          progressLabel={t('export.progress')}
+          onCancel={cancelOperation}
+        >
           <Button
             icon={LockIcon}
             label={t('export.submit')}
             onPress={form.submitForm}
           />
-        ) : (
-          <OperationProgress
-            label={t('export.progress')}
-            fraction={fraction}
-            onCancel={cancelOperation}
-          />
-        )
+        </OperationFooter>
       }
     >
       <FormContent form={form}>

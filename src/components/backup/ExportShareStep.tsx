@@ -93,7 +93,14 @@ export function ExportShareStep({
         )}
         <BackupContents summary={summary} />
       </ScrollContent>
-      <DiscardGuard hasUnsavedInput={!hasShared} />
+      <DiscardGuard
+        hasUnsavedInput={!hasShared}
+        question={{
+          title: t('export.discard.title'),
+          message: t('export.discard.message'),
+          cancelLabel: t('export.discard.cancel'),
+        }}
+      />
     </ScreenLayout>
   );
 }

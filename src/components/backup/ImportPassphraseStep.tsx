@@ -7,9 +7,9 @@ import type { ImportedFile } from '../../types/files';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { OperationProgress } from '../common/OperationProgress';
 import type { ScreenHeaderProps } from '../common/ScreenHeader';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { OperationFooter } from '../export/OperationFooter';
 import { FormContent } from '../forms/FormContent';
 import { PasswordField } from '../forms/PasswordField';
 import { FileLockIcon, LockOpenIcon } from '../icons';
@@ -45,20 +45,18 @@ export function ImportPassphraseStep({
     <ScreenLayout
       {...headerProps}
       footer={
-        fraction === null ? (
+        <OperationFooter
+          fraction={fraction}
+          progressLabel={t('import.progress')}
+          onCancel={cancelOperation}
+        >
           <Button
             icon={LockOpenIcon}
             label={t('import.submit')}
             isBusy={isBusy}
             onPress={form.submitForm}
           />
-        ) : (
-          <OperationProgress
-            label={t('import.progress')}
-            fraction={fraction}
-            onCancel={cancelOperation}
-          />
-        )
+        </OperationFooter>
       }
     >
       <FormContent form={form}>

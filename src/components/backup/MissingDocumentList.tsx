@@ -1,25 +1,21 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../hooks/useLanguage';
 import type { MissingDocument } from '../../services/backup/exportBackup';
 import { joinDetails } from '../../utils/joinDetails';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { PagedRows } from '../export/PagedRows';
 import { FileXIcon, TriangleAlertIcon } from '../icons';
 
 interface Props {
+  /** A synced device without the cloud directory can lack thousands of files. */
   documents: MissingDocument[];
 }
-
-/** A synced device without the cloud directory can lack thousands of files. */
-const PAGE_SIZE = 20;
 
 export function MissingDocumentList({ documents }: Props) {
   const { t } = useTranslation('backup');
   const { formatDate } = useFormats();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <>
       <Banner
@@ -29,11 +25,10 @@ export function MissingDocumentList({ documents }: Props) {
         message={t('export.missingMessage')}
       />
       <ListCard>
-        {documents
-          .slice(0, rowCount)
-          .map(({ id, fileName, provider, ownerDate }) => (
+        <PagedRows
+          items={documents}
+          renderRow={({ fileName, provider, ownerDate }) => (
             <ListRow
-              key={id}
               icon={FileXIcon}
               tone="warning"
               title={fileName}
@@ -42,14 +37,8 @@ export function MissingDocumentList({ documents }: Props) {
                 formatDate(ownerDate),
               ])}
             />
-          ))}
-        {documents.length > rowCount && (
-          <Button
-            variant="text"
-            label={t('export.showMore')}
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
-        )}
+          )}
+        />
       </ListCard>
     </>
   );

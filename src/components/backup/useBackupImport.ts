@@ -3,11 +3,11 @@ import { getErrorCode, type ErrorCode } from '../../domain/errors';
 import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import { usePlatform } from '../../hooks/useRuntime';
 import {
-  discardPath,
   pickBackup,
   stageBackup,
   type StagedBackup,
 } from '../../services/backup/stageBackup';
+import { discardPath } from '../../services/documents/cache';
 import type { ImportedFile } from '../../types/files';
 import type { ProgressOptions } from '../../types/progress';
 

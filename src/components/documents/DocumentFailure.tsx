@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { ErrorCode } from '../../domain/errors';
+import { useCanEdit } from '../../hooks/useAccess';
 import { Button } from '../common/Button';
 import { StateMessage } from '../common/StateMessage';
-import { CloudOffIcon, FileXIcon, TriangleAlertIcon } from '../icons';
+import { FileXIcon, TriangleAlertIcon } from '../icons';
+import { MissingDocumentMessage } from './MissingDocumentMessage';
 
 interface Props {
   errorCode: ErrorCode;
@@ -11,23 +13,21 @@ interface Props {
 
 export function DocumentFailure({ errorCode, onRetry }: Props) {
   const { t } = useTranslation(['documents', 'common', 'errors']);
+  const canEdit = useCanEdit();
   switch (errorCode) {
     case 'document_missing':
-      return (
-        <StateMessage
-          icon={CloudOffIcon}
-          tone="info"
-          title={t('viewer.missing.title')}
-          message={t('viewer.missing.message')}
-        />
-      );
+      return <MissingDocumentMessage />;
     case 'document_damaged':
       return (
         <StateMessage
           icon={FileXIcon}
           tone="danger"
           title={t('viewer.damaged.title')}
-          message={t('viewer.damaged.message')}
+          message={t(
+            canEdit
+              ? 'viewer.damaged.message'
+              : 'viewer.damaged.readOnlyMessage',
+          )}
         />
       );
     default:

@@ -4,6 +4,7 @@ import type {
   DocumentSummary,
 } from '../../domain/records/document';
 import { useSheet } from '../../hooks/useSheet';
+import { joinDetails } from '../../utils/joinDetails';
 import { BottomSheet } from '../common/BottomSheet';
 import { Divider } from '../common/Card';
 import { Column } from '../common/Flex';
@@ -23,7 +24,10 @@ export function IncomingFileSheet({ document, onChoose, onClose }: Props) {
     <BottomSheet
       sheet={sheet}
       title={t('incoming.title')}
-      message={`${document.fileName} · ${t('pageCount', { count: document.pageCount })}`}
+      message={joinDetails([
+        document.fileName,
+        t('pageCount', { count: document.pageCount }),
+      ])}
     >
       <Column>
         <ListRow

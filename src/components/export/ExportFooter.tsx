@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { canUseFeature } from '../../domain/access';
 import { useGetAccessQuery } from '../../store/api/accessEndpoints';
 import { AppText } from '../common/AppText';
-import { OperationProgress } from '../common/OperationProgress';
+import { OperationFooter } from './OperationFooter';
 import type { ExportOperation } from './useExportOperation';
 
 interface Props {
@@ -16,23 +16,18 @@ interface Props {
 export function ExportFooter({ operation, progressLabel, children }: Props) {
   const { t } = useTranslation('export');
   const { data: access } = useGetAccessQuery();
-  if (operation.fraction !== null) {
-    return (
-      <OperationProgress
-        label={progressLabel}
-        fraction={operation.fraction}
-        onCancel={operation.cancelExport}
-      />
-    );
-  }
   return (
-    <>
+    <OperationFooter
+      fraction={operation.fraction}
+      progressLabel={progressLabel}
+      onCancel={operation.cancelExport}
+    >
       {access && !canUseFeature(access, 'export') && (
         <AppText variant="caption" isCentered>
           {t('premiumHint')}
         </AppText>
       )}
       {children}
-    </>
+    </OperationFooter>
   );
 }

@@ -77,7 +77,11 @@ export function PackageList({
       <StateMessage
         icon={FilesIcon}
         title={t('packages.empty.title')}
-        message={t('packages.empty.message')}
+        message={t(
+          preview.options.excludesSubmitted
+            ? 'packages.empty.unsubmittedMessage'
+            : 'packages.empty.message',
+        )}
       />
     ) : (
       <PackageListHeading

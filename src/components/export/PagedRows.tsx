@@ -11,7 +11,7 @@ interface Props<Item> {
 
 const PAGE_SIZE = 30;
 
-/** Bounds a list inside a sheet, whose scroll view rules out a virtualized one. */
+/** Bounds a list inside a scroll view, which rules out a virtualized one. */
 export function PagedRows<Item extends { id: string }>({
   items,
   renderRow,
@@ -20,9 +20,9 @@ export function PagedRows<Item extends { id: string }>({
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <Column>
-      {items.slice(0, rowCount).map(item => (
+      {items.slice(0, rowCount).map((item, index) => (
         <Fragment key={item.id}>
-          <Divider />
+          {index > 0 && <Divider />}
           {renderRow(item)}
         </Fragment>
       ))}

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import {
   FREE_BILL_LIMIT,
   FREE_PROFILE_LIMIT,
   type Access,
 } from '../../domain/access';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTheme } from '../../hooks/useTheme';
 import { useGetAccessQuery } from '../../store/api/accessEndpoints';
 import { Column } from '../common/Flex';
 import { ListRow } from '../common/ListRow';
+import { Spinner } from '../common/QueryState';
 import { ListSection } from '../common/Section';
 import { BadgeCheckIcon, CrownIcon, RotateCcwIcon } from '../icons';
 import { StoreOutcomeBanner } from './StoreOutcomeBanner';
@@ -38,7 +37,6 @@ export function PremiumSettingsSection() {
 
 function FreeTierSection({ access }: { access: Access }) {
   const { t } = useTranslation('premium');
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { activeRequest, outcome, startRequest } = usePurchase();
   const usageText = t('settings.usage', {
@@ -64,7 +62,7 @@ function FreeTierSection({ access }: { access: Access }) {
           <ListRow
             icon={RotateCcwIcon}
             title={t('restoring')}
-            trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
+            trailing={<Spinner isInline />}
           />
         ) : (
           <ListRow

@@ -1,13 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRetainedScreen } from '../../hooks/useRetainedScreen';
-import { useServiceContext } from '../../hooks/useRuntime';
-import { useSyncScheduler } from '../../hooks/useSyncScheduler';
-import { useToast } from '../../hooks/useToast';
-import { setCloudDirectory } from '../../services/sync/cloudDirectory';
 import type { SyncStatus } from '../../services/sync/syncStatus';
 import { ListRow } from '../common/ListRow';
 import { FolderIcon } from '../icons';
+import { useDirectoryPicker } from './useDirectoryPicker';
 
 interface Props {
   status: SyncStatus;
@@ -17,25 +12,7 @@ export function CloudDirectoryRow({
   status: { role, syncDirectoryName, missingFileCount },
 }: Props) {
   const { t } = useTranslation('sync');
-  const context = useServiceContext();
-  const { requestSync } = useSyncScheduler();
-  const { showError } = useToast();
-  const [isPicking, setIsPicking] = useState(false);
-  useRetainedScreen(isPicking);
-
-  async function pickDirectory() {
-    setIsPicking(true);
-    try {
-      const location = await context.platform.cloudDirectory.pickDirectory();
-      if (location) {
-        await setCloudDirectory(context, location);
-        void requestSync();
-      }
-    } catch (error) {
-      showError(error);
-    }
-    setIsPicking(false);
-  }
+  const pickDirectory = useDirectoryPicker();
 
   function getSubtitle(): string {
     if (syncDirectoryName === null) {
@@ -56,7 +33,7 @@ export function CloudDirectoryRow({
       icon={FolderIcon}
       title={t('directory.title')}
       subtitle={getSubtitle()}
-      onPress={() => void pickDirectory()}
+      onPress={pickDirectory}
     />
   );
 }

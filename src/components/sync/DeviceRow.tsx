@@ -7,10 +7,10 @@ import { useToast } from '../../hooks/useToast';
 import { removeDevice, type SyncDevice } from '../../services/sync/devices';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { ListRow } from '../common/ListRow';
+import { Spinner } from '../common/QueryState';
 import { SmartphoneIcon, TrashIcon, UnlinkIcon } from '../icons';
 import { ROLE_APPEARANCES } from './roleAppearances';
 import { RowAction } from './RowAction';
-import { RowSpinner } from './RowSpinner';
 
 interface Props {
   device: SyncDevice;
@@ -39,7 +39,7 @@ export function DeviceRow({ device, onRemoved }: Props) {
   }
 
   const removalControl = isRemoving ? (
-    <RowSpinner />
+    <Spinner isInline />
   ) : (
     <RowAction
       icon={TrashIcon}

@@ -4,8 +4,8 @@ import {
   type TerminationKind,
 } from '../../hooks/useSyncTermination';
 import { ListRow } from '../common/ListRow';
+import { Spinner } from '../common/QueryState';
 import { LogOutIcon } from '../icons';
-import { RowSpinner } from './RowSpinner';
 
 interface Props {
   kind: TerminationKind;
@@ -22,7 +22,7 @@ export function EndSyncRow({ kind, onTerminated }: Props) {
         icon={LogOutIcon}
         tone="danger"
         title={t(`end.${kind}.action`)}
-        trailing={isTerminating ? <RowSpinner /> : undefined}
+        trailing={isTerminating ? <Spinner isInline /> : undefined}
         onPress={isTerminating ? undefined : requestTermination}
       />
       {terminationSheet}

@@ -15,9 +15,10 @@ import { Column } from '../common/Flex';
 import { OptionRow } from '../common/OptionRow';
 import { TextField } from '../forms/TextField';
 import { ROLE_APPEARANCES } from './roleAppearances';
+import type { CreatedInvite } from './usePendingInvite';
 
 interface Props {
-  onCreated: (invite: InviteInput & { joinCode: string }) => void;
+  onCreated: (invite: CreatedInvite) => void;
   onClose: () => void;
 }
 

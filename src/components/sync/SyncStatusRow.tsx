@@ -6,6 +6,7 @@ import {
 import { useSyncTimeFormats } from '../../hooks/useSyncTimeFormats';
 import type { SyncStatus } from '../../services/sync/syncStatus';
 import { ListRow } from '../common/ListRow';
+import { Spinner } from '../common/QueryState';
 import {
   CloudCheckIcon,
   CloudIcon,
@@ -14,7 +15,6 @@ import {
   RefreshCwIcon,
 } from '../icons';
 import { RowAction } from './RowAction';
-import { RowSpinner } from './RowSpinner';
 
 interface Props {
   status: SyncStatus;
@@ -34,7 +34,7 @@ export function SyncStatusRow({
         icon={CloudIcon}
         title={t('status.running')}
         subtitle={t(`step.${progress.step}`)}
-        trailing={<RowSpinner />}
+        trailing={<Spinner isInline />}
       />
     );
   }

@@ -6,6 +6,7 @@ import {
   sumWithheldCents,
   type Costs,
 } from '../../domain/costs';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormats } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
@@ -13,15 +14,18 @@ import { AmountRow } from '../common/AmountRow';
 import { AppText } from '../common/AppText';
 import { Card, Divider } from '../common/Card';
 import { Column, Row } from '../common/Flex';
+import { TextLink } from '../common/TextLink';
 import { RingChart } from './RingChart';
 
 interface Props {
+  year: number;
   costs: Costs;
   billCount: number;
 }
 
-export function CostsCard({ costs, billCount }: Props) {
+export function CostsCard({ year, costs, billCount }: Props) {
   const { t } = useTranslation('year');
+  const navigation = useAppNavigation();
   return (
     <Card>
       <AppText role="heading" variant="heading">
@@ -38,6 +42,10 @@ export function CostsCard({ costs, billCount }: Props) {
             cents={costs.amountCents}
           />
           <OutOfPocketParts costs={costs} />
+          <TextLink
+            label={t('costs.showTaxSummary')}
+            onPress={() => navigation.navigate('Export', { taxYear: year })}
+          />
         </>
       )}
     </Card>

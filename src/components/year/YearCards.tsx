@@ -56,7 +56,11 @@ export function YearCards({ overview, onEditPlan }: Props) {
         />
       ))}
       <DeductibleCard overview={overview} onEdit={() => onEditPlan(null)} />
-      <CostsCard costs={overview.costs} billCount={overview.billCount} />
+      <CostsCard
+        year={overview.year}
+        costs={overview.costs}
+        billCount={overview.billCount}
+      />
       {canAddPersonalPlan && (
         <AddPersonalPlanRow
           profiles={householdProfiles}

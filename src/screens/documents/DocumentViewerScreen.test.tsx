@@ -1,5 +1,5 @@
-import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
+import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import {
   addDraftDocument,
   getStoredPath,
@@ -8,6 +8,12 @@ import {
 import { enableLock, findButton } from '../../../test/documentScreens';
 import { addBill } from '../../../test/household';
 import { pressButton, renderApp, suspendApp } from '../../../test/renderApp';
+import {
+  openMember,
+  openOwner,
+  shareCloudDirectory,
+  syncDevices,
+} from '../../../test/syncDevices';
 import { openTestDevice, type OpenTestDevice } from '../../../test/testDevice';
 
 describe('DocumentViewerScreen, with an image and a PDF,', () => {
@@ -107,4 +113,21 @@ describe('DocumentViewerScreen, with an image and a PDF,', () => {
 
     expect(await screen.findByLabelText('scan-upright.jpg')).toBeOnTheScreen();
   });
+});
+
+it("shows a viewer the owner's PDF after it picks the cloud directory", async () => {
+  const owner = await openOwner();
+  const pdf = await addDraftDocument(owner.context, 'image-only.pdf');
+  await addBill(owner.context, { documentIds: [pdf.id] });
+  await shareCloudDirectory(owner);
+  const viewer = await openMember(owner, 'viewer');
+  await syncDevices(owner, viewer);
+  renderApp(viewer);
+  await pressButton('Bills');
+  await pressButton(/Praxis Nord/);
+  await pressButton('View document, 1 page');
+
+  await pressButton('Choose cloud folder');
+
+  expect(await screen.findByLabelText('PDF view')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import {
   type OpenTestDevice,
   type TestDeviceOptions,
 } from '../../../test/testDevice';
+import type { Size } from '../../components/documents/zoomTransform';
 import { updateDeviceState } from '../../db/deviceState';
 
 async function openDeviceWithBill(
@@ -183,6 +184,17 @@ describe('the tax summary', () => {
         expect.stringContaining(expectedFileName),
       ]),
     );
+  });
+
+  it('opens on the previous year in January', async () => {
+    const device = await openTestDevice({ today: '2027-01-09' });
+    await addBill(device.context, { billDate: '2026-12-20' });
+    await addBill(device.context, { billDate: '2027-01-04' });
+    await openExportScreen(device);
+
+    await pressControl('radio', 'Tax summary');
+
+    expect(await screen.findByText('Out-of-pocket 2026')).toBeOnTheScreen();
   });
 
   it('says how many bills lack a payment date', async () => {

@@ -1,63 +1,31 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '../../components/common/PendingScreen';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { PackagesView } from '../../components/export/PackagesView';
-import { TaxSummaryView } from '../../components/export/TaxSummaryView';
-import { getYear } from '../../domain/calendarDate';
-import { DEFAULT_PACKAGE_OPTIONS } from '../../domain/export/packageOptions';
-import type { TaxSummaryOptions } from '../../domain/export/taxSummary';
-import { useToday } from '../../hooks/useStore';
+import { ExportViews } from '../../components/export/ExportViews';
 import { useListExportYearsQuery } from '../../store/api/exportEndpoints';
 import { useListProfilesQuery } from '../../store/api/profileEndpoints';
+import { useGetDefaultYearsQuery } from '../../store/api/yearEndpoints';
+import type { ScreenProps } from '../../types/navigation';
 
-const OUTPUTS = ['packages', 'taxSummary'] as const;
-
-export function ExportScreen() {
+export function ExportScreen({ route }: ScreenProps<'Export'>) {
   const { t } = useTranslation('export');
-  const today = useToday();
   const profilesQuery = useListProfilesQuery();
   const yearsQuery = useListExportYearsQuery();
-  const [output, setOutput] = useState<(typeof OUTPUTS)[number]>('packages');
-  const [packageOptions, setPackageOptions] = useState(DEFAULT_PACKAGE_OPTIONS);
-  const [taxOptions, setTaxOptions] = useState<TaxSummaryOptions>({
-    year: getYear(today),
-    profileIds: null,
-    dateBasis: 'billDate',
-  });
+  const defaultsQuery = useGetDefaultYearsQuery();
 
-  if (!profilesQuery.data || !yearsQuery.data) {
+  if (!profilesQuery.data || !yearsQuery.data || !defaultsQuery.data) {
     return (
-      <PendingScreen title={t('title')} queries={[profilesQuery, yearsQuery]} />
+      <PendingScreen
+        title={t('title')}
+        queries={[profilesQuery, yearsQuery, defaultsQuery]}
+      />
     );
   }
-  const viewProps = {
-    profiles: profilesQuery.data,
-    years: yearsQuery.data,
-    outputSelector: (
-      <SegmentedControl
-        label={t('output.label')}
-        options={OUTPUTS.map(value => ({ value, label: t(`output.${value}`) }))}
-        value={output}
-        onSelect={setOutput}
-      />
-    ),
-  };
-  return output === 'packages' ? (
-    <PackagesView
-      {...viewProps}
-      options={packageOptions}
-      onChange={changes =>
-        setPackageOptions(options => ({ ...options, ...changes }))
-      }
-    />
-  ) : (
-    <TaxSummaryView
-      {...viewProps}
-      options={taxOptions}
-      onChange={changes =>
-        setTaxOptions(options => ({ ...options, ...changes }))
-      }
+  return (
+    <ExportViews
+      profiles={profilesQuery.data}
+      years={yearsQuery.data}
+      initialOutput={route.params ? 'taxSummary' : 'packages'}
+      initialTaxYear={route.params?.taxYear ?? defaultsQuery.data.taxYear}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/Card';
@@ -12,39 +12,18 @@ import { DeviceRow } from '../../components/sync/DeviceRow';
 import { EndSyncRow } from '../../components/sync/EndSyncRow';
 import { InviteCard } from '../../components/sync/InviteCard';
 import { InviteSheet } from '../../components/sync/InviteSheet';
-import type { InviteInput } from '../../domain/sync/invite';
+import { usePendingInvite } from '../../components/sync/usePendingInvite';
 import { useSyncDevices } from '../../hooks/useSyncDevices';
-import type { SyncDevice } from '../../services/sync/devices';
 import type { ScreenProps } from '../../types/navigation';
-
-interface Invite extends InviteInput {
-  joinCode: string;
-  /** The members at the time of its creation. */
-  knownMemberIds: string[];
-}
-
-const INVITE_POLL_INTERVAL_MS = 4_000;
 
 export function SyncDevicesScreen({ navigation }: ScreenProps<'SyncDevices'>) {
   const { t } = useTranslation(['sync', 'common', 'errors']);
   const { devices, errorCode, reloadDevices } = useSyncDevices();
   const [isInviting, setIsInviting] = useState(false);
-  const [invite, setInvite] = useState<Invite>();
-
-  if (invite && devices?.some(device => hasUsedInvite(device, invite))) {
-    setInvite(undefined);
-  }
-
-  useEffect(() => {
-    if (!invite) {
-      return undefined;
-    }
-    const timer = setInterval(
-      () => void reloadDevices(),
-      INVITE_POLL_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [invite, reloadDevices]);
+  const { invite, trackInvite } = usePendingInvite(
+    devices ?? [],
+    reloadDevices,
+  );
 
   if (!devices) {
     return (
@@ -70,7 +49,6 @@ export function SyncDevicesScreen({ navigation }: ScreenProps<'SyncDevices'>) {
     );
   }
 
-  const knownMemberIds = devices.map(device => device.memberId);
   const hasOtherOwnerDevice = devices.some(
     device => device.role === 'owner' && !device.isCurrentDevice,
   );
@@ -117,20 +95,10 @@ export function SyncDevicesScreen({ navigation }: ScreenProps<'SyncDevices'>) {
       </ScrollContent>
       {isInviting && (
         <InviteSheet
-          onCreated={created => setInvite({ ...created, knownMemberIds })}
+          onCreated={trackInvite}
           onClose={() => setIsInviting(false)}
         />
       )}
     </ScreenLayout>
-  );
-}
-
-function hasUsedInvite(
-  { memberId, deviceName }: SyncDevice,
-  invite: Invite,
-): boolean {
-  return (
-    deviceName === invite.deviceName &&
-    !invite.knownMemberIds.includes(memberId)
   );
 }

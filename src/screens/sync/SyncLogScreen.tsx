@@ -13,6 +13,7 @@ import {
 } from '../../components/icons';
 import { useSyncTimeFormats } from '../../hooks/useSyncTimeFormats';
 import { useListSyncLogEntriesQuery } from '../../store/api/syncEndpoints';
+import { joinDetails } from '../../utils/joinDetails';
 
 export function SyncLogScreen() {
   const { t } = useTranslation(['sync', 'errors']);
@@ -43,7 +44,10 @@ export function SyncLogScreen() {
                   icon={TriangleAlertIcon}
                   tone="warning"
                   title={t(`errors:${errorCode}`)}
-                  subtitle={`${formatSyncTime(occurredAt)} · ${errorCode}`}
+                  subtitle={joinDetails([
+                    formatSyncTime(occurredAt),
+                    errorCode,
+                  ])}
                 />
               ))}
             </ListCard>

@@ -30,6 +30,36 @@ it('shows an empty state for a year without data', async () => {
   expect(await screen.findByText('Nothing for 2024 yet')).toBeOnTheScreen();
 });
 
+it('opens on the previous year while the current one has no bill', async () => {
+  await addBill(context, { billDate: '2025-12-20' });
+
+  await openYearOverview(device);
+
+  expect(screen.getByRole('radio', { name: '2025' })).toBeChecked();
+});
+
+it("links to the previous year's undecided held-back bills", async () => {
+  await addBill(context);
+  await addHeldBill(context, 5_000, { billDate: '2025-12-20' });
+  await openYearOverview(device);
+
+  await pressButton('View 2025');
+
+  expect(await screen.findByText('View 1 held-back bill')).toBeOnTheScreen();
+});
+
+it("links to the selected year's tax summary", async () => {
+  await addBill(context);
+  await addBill(context, { billDate: '2024-03-01', amountCents: 1_500 });
+  await openYearOverview(device);
+  await pressControl('radio', '2024');
+  await screen.findByLabelText('Total of 1 bill: €15.00');
+
+  await pressButton('View the tax summary');
+
+  expect(await screen.findByText('Out-of-pocket 2024')).toBeOnTheScreen();
+});
+
 it('reaches the oldest of twelve years', async () => {
   for (let year = 2016; year <= 2026; year++) {
     await addBill(context, { billDate: `${year}-03-01` });
@@ -52,7 +82,10 @@ it('shows a viewer no edit control', async () => {
 
   await openYearOverview(device);
 
-  expect(screen.getByRole('button')).toHaveAccessibleName('Back');
+  expect(screen.getAllByRole('button')).toEqual([
+    screen.getByRole('button', { name: 'Back' }),
+    screen.getByRole('button', { name: 'View the tax summary' }),
+  ]);
 });
 
 describe('with a refund of 400 € and 500 € held back', () => {

@@ -8,7 +8,7 @@ import { indexById } from '../../utils/collections';
 import { calculateCrc32 } from '../../utils/crc32';
 import { assertNotViewer } from '../access';
 import { getToday, type ServiceContext } from '../context';
-import { removeCacheEntry } from '../documents/cache';
+import { discardPath } from '../documents/cache';
 import { createBackupCipherOptions, readBackupHeader } from './header';
 import {
   encodeManifest,
@@ -59,7 +59,7 @@ export async function exportBackup(
   try {
     return await writeBackup(context, path, passphrase, progress);
   } catch (error) {
-    await removeCacheEntry(fileSystem, outputDirectory);
+    await discardPath(fileSystem, outputDirectory);
     throw error;
   }
 }

@@ -5,12 +5,12 @@ import { indexById } from '../../utils/collections';
 import { assertNotViewer } from '../access';
 import { runTransaction, type ServiceContext } from '../context';
 import { getDocumentDirectory } from '../directoryFileStore';
+import { discardPath } from '../documents/cache';
 import { storeRecords } from '../storeRecords';
 import { resetSyncState } from '../sync/syncState';
 import { recordBackup } from './backupStatus';
 import {
   createFileReference,
-  discardPath,
   type FileReference,
   type StagedBackup,
 } from './stageBackup';

@@ -2,6 +2,7 @@ import type { DocumentFile } from '../../domain/records/document';
 import type { FileSystem, ImportedFile } from '../../types/files';
 import type { AppPlatform } from '../../types/platform';
 import type { ProgressOptions } from '../../types/progress';
+import { discardPath } from '../documents/cache';
 import { createEncryptedFile } from '../encryption/files';
 import { getDocumentCipherOptions } from '../encryption/keys';
 import { createId, createKeyHex } from '../random';
@@ -97,14 +98,6 @@ export function createFileReference({
 /** Removes what an interrupted import has staged. Must not run during an import. */
 export function discardStagedBackups(fileSystem: FileSystem): Promise<void> {
   return discardPath(fileSystem, getStagingRoot(fileSystem));
-}
-
-/** Never rejects: the next launch removes a temporary or orphaned `path` that remains. */
-export function discardPath(
-  fileSystem: FileSystem,
-  path: string,
-): Promise<void> {
-  return fileSystem.removePath(path).catch(() => undefined);
 }
 
 /** Outside the cache, which the system can empty when storage is low. */

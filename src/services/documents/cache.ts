@@ -2,7 +2,7 @@ import type { FileSystem } from '../../types/files';
 
 // Neither function rejects: the next start removes whatever remains.
 
-export function removeCacheEntry(
+export function discardPath(
   fileSystem: FileSystem,
   path: string,
 ): Promise<void> {
@@ -13,8 +13,6 @@ export async function clearCache(fileSystem: FileSystem): Promise<void> {
   const { cacheDirectory } = fileSystem;
   const names = await fileSystem.listDirectory(cacheDirectory).catch(() => []);
   await Promise.all(
-    names.map(name =>
-      removeCacheEntry(fileSystem, `${cacheDirectory}/${name}`),
-    ),
+    names.map(name => discardPath(fileSystem, `${cacheDirectory}/${name}`)),
   );
 }

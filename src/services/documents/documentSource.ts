@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import type { DocumentSummary } from '../../domain/records/document';
 import type { ServiceContext } from '../context';
 import { createId } from '../random';
-import { removeCacheEntry } from './cache';
+import { discardPath } from './cache';
 import { readDocument } from './readDocument';
 
 export interface DocumentSource {
@@ -27,7 +27,7 @@ export async function openDocumentSource(
 
   const { cryptography, fileSystem } = context.platform;
   const path = `${fileSystem.cacheDirectory}/${createId(cryptography)}.pdf`;
-  const close = () => removeCacheEntry(fileSystem, path);
+  const close = () => discardPath(fileSystem, path);
   try {
     await fileSystem.writeFile(path, plaintext);
   } catch (error) {

@@ -3,7 +3,7 @@ import type { DocumentSummary } from '../../domain/records/document';
 import type { FileSystem, ImportedFile } from '../../types/files';
 import { getAccess } from '../access';
 import type { ServiceContext } from '../context';
-import { removeCacheEntry } from './cache';
+import { discardPath } from './cache';
 import { collectImportResult, type ImportResult } from './importResult';
 import { storeDraftDocument } from './storeDocument';
 
@@ -42,7 +42,7 @@ export async function importPdfUrl(
   // Also on a viewer, because this takes the plaintext copy out of the iOS inbox.
   const file = await filePicker.importFile(url);
   if (syncRole === 'viewer') {
-    await removeCacheEntry(fileSystem, file.path);
+    await discardPath(fileSystem, file.path);
     throw new AppError('read_only', 'syncRole "viewer" cannot import files');
   }
   return importPdfFiles(context, [file], promptForPassword);
@@ -88,6 +88,6 @@ async function readAndRemoveFile(
     }
     return await fileSystem.readFile(path);
   } finally {
-    await removeCacheEntry(fileSystem, path);
+    await discardPath(fileSystem, path);
   }
 }

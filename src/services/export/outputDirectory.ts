@@ -1,5 +1,5 @@
 import type { AppPlatform } from '../../types/platform';
-import { removeCacheEntry } from '../documents/cache';
+import { discardPath } from '../documents/cache';
 import { createId } from '../random';
 
 /**
@@ -16,7 +16,7 @@ export async function writeToOutputDirectory<Result>(
   try {
     return await writeFiles(outputDirectory);
   } catch (error) {
-    await removeCacheEntry(fileSystem, outputDirectory);
+    await discardPath(fileSystem, outputDirectory);
     throw error;
   }
 }

@@ -1,3 +1,4 @@
+import { getDefaultYears } from '../../services/defaultYears';
 import {
   deleteYearPlan,
   getYearPlanDetail,
@@ -13,6 +14,7 @@ export const yearEndpoints = serviceApi.injectEndpoints({
   endpoints: build => ({
     saveYearPlan: build.mutation(defineMutation(saveYearPlan)),
     deleteYearPlan: build.mutation(defineMutation(deleteYearPlan)),
+    getDefaultYears: build.query(defineQuery(getDefaultYears)),
     getYearOverview: build.query(defineQuery(getYearOverview)),
     getYearPlanDetail: build.query(defineQuery(getYearPlanDetail)),
     listOverviewYears: build.query(defineQuery(listOverviewYears)),
@@ -22,6 +24,7 @@ export const yearEndpoints = serviceApi.injectEndpoints({
 export const {
   useSaveYearPlanMutation,
   useDeleteYearPlanMutation,
+  useGetDefaultYearsQuery,
   useGetYearOverviewQuery,
   useGetYearPlanDetailQuery,
   useListOverviewYearsQuery,

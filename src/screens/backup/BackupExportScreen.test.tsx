@@ -1,16 +1,25 @@
-import { rmSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
-import { AppError } from '../../src/domain/errors';
-import { getBackupStatus } from '../../src/services/backup/backupStatus';
+import { rmSync } from 'node:fs';
 import {
   addBillDocument,
   importBackup,
   PASSPHRASE,
   readHousehold,
-} from '../backups';
-import { getStoredPath } from '../documents';
-import { pressButton, renderApp, suspendApp, typeText } from '../renderApp';
-import { openTestDevice, TODAY, type OpenTestDevice } from '../testDevice';
+} from '../../../test/backups';
+import { getStoredPath } from '../../../test/documents';
+import {
+  pressButton,
+  renderApp,
+  suspendApp,
+  typeText,
+} from '../../../test/renderApp';
+import {
+  openTestDevice,
+  TODAY,
+  type OpenTestDevice,
+} from '../../../test/testDevice';
+import { AppError } from '../../domain/errors';
+import { getBackupStatus } from '../../services/backup/backupStatus';
 
 const DAY_SECONDS = 24 * 60 * 60;
 
@@ -79,6 +88,15 @@ describe('an export', () => {
     expect(await getBackupStatus(device.context, TODAY)).toMatchObject({
       lastBackupDate: null,
     });
+  });
+
+  it('asks before discarding a file that is not saved yet', async () => {
+    await submitPassphrase();
+    await screen.findByText('Now save the file');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard the backup?')).toBeOnTheScreen();
   });
 
   it('names a missing document', async () => {
