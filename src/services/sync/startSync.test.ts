@@ -1,7 +1,7 @@
 import { readHousehold } from '../../../test/backups';
 import { addDraftDocument, listStoredNames } from '../../../test/documents';
 import { createFakeSyncServer } from '../../../test/fakes/syncBackend';
-import { addBill } from '../../../test/household';
+import { addBill, addNotice } from '../../../test/household';
 import {
   createJoinCode,
   joinWithCode,
@@ -12,6 +12,7 @@ import {
   type SyncTestDevice,
 } from '../../../test/syncDevices';
 import { selectDeviceState } from '../../db/deviceState';
+import { selectOutboxRows } from '../../db/outbox';
 import { dismissBackupHint } from '../backup/backupStatus';
 import { listBillIds } from '../billQueries';
 import { joinHousehold, setUpSync } from './startSync';
@@ -35,6 +36,24 @@ describe('setUpSync', () => {
     expect(await readHousehold(viewer.context)).toEqual(
       await readHousehold(device.context),
     );
+  });
+
+  it('uploads the notices first, then each bill with its items', async () => {
+    const { context } = device;
+    const billIds = [await addBill(context), await addBill(context)];
+    await addNotice(context, { items: billIds.map(billId => ({ billId })) });
+
+    await setUpSync(context, SETUP_REQUEST);
+
+    const rows = await selectOutboxRows(context.database, 10);
+    expect(rows.map(row => row.entity)).toEqual([
+      'profiles',
+      'notices',
+      'bills',
+      'noticeItems',
+      'bills',
+      'noticeItems',
+    ]);
   });
 
   it('requires Premium', async () => {

@@ -1,18 +1,16 @@
-import { selectAllRecords } from '../../db/allRecords';
 import { updateDeviceState } from '../../db/deviceState';
-import { upsertOutboxRows } from '../../db/outbox';
 import type { Database } from '../../db/schema';
 import { insertSyncState } from '../../db/syncState';
 import { AppError } from '../../domain/errors';
-import { ENTITIES } from '../../domain/records/entities';
 import { parseJoinCode } from '../../domain/sync/joinCode';
 import type { PurchaseProof } from '../../types/billing';
 import type { Membership } from '../../types/sync';
 import { applyTimeout } from '../../utils/timeout';
 import { assertFeatureAvailable, assertNotViewer, getAccess } from '../access';
 import { runTransaction, type ServiceContext } from '../context';
-import { createId, createKeyHex } from '../random';
+import { createKeyHex } from '../random';
 import { callBackend, REQUEST_TIMEOUT_MS } from './callBackend';
+import { enqueueAllRecords } from './enqueueAllRecords';
 import { eraseLocalData } from './eraseLocalData';
 import { createDeviceNameCipher, deriveJoinSecrets } from './syncCipher';
 import { resetSyncState } from './syncState';
@@ -150,21 +148,4 @@ async function storeMembership(
     hasSharedPremium: Number(hasSharedPremium),
   });
   await updateDeviceState(transaction, { syncRole: role });
-}
-
-async function enqueueAllRecords(
-  { platform }: ServiceContext,
-  transaction: Database,
-): Promise<void> {
-  for (const entity of ENTITIES) {
-    const records = await selectAllRecords(transaction, entity);
-    await upsertOutboxRows(
-      transaction,
-      records.map(({ id }) => ({
-        changeId: createId(platform.cryptography),
-        entity,
-        entityId: id,
-      })),
-    );
-  }
 }
