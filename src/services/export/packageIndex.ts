@@ -20,6 +20,9 @@ import {
   type ExportTexts,
 } from './exportTexts';
 
+/** Rows of two lines: the provider and the invoice number. */
+const TYPICAL_ROWS_PER_PAGE = 20;
+
 /** Packages go to German payers, whatever the language of the UI. */
 export function createPackageTexts(): ExportTexts {
   return createExportTexts('de');
@@ -39,6 +42,11 @@ export function getPackageFileName(
           entry.date,
         ]);
   return buildFileName([t(`common:payer.${payer}`), ...segments], 'pdf');
+}
+
+/** A first guess for `indexPageCount`. A wrong one costs a second layout. */
+export function estimateIndexPageCount({ parts }: PlannedPackage): number {
+  return Math.ceil(parts.length / TYPICAL_ROWS_PER_PAGE);
 }
 
 export function buildPackageIndex(

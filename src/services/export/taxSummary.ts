@@ -102,6 +102,8 @@ async function buildTaxPdf(
 ): Promise<Uint8Array> {
   const report = buildTaxReport(texts, summary, getToday(context));
   const writer = await openPdfWriter();
-  await writer.appendReport(() => report, context.platform.loadFont, progress);
+  await writer.appendReport(() => report, context.platform.loadFont, {
+    progress,
+  });
   return writer.saveBytes();
 }

@@ -14,7 +14,11 @@ import { getToday, type ServiceContext } from '../context';
 import { readDocument } from '../documents/readDocument';
 import { openPdfWriter } from '../pdf/openPdfWriter';
 import type { ExportTexts } from './exportTexts';
-import { buildPackageIndex, getPackageFileName } from './packageIndex';
+import {
+  buildPackageIndex,
+  estimateIndexPageCount,
+  getPackageFileName,
+} from './packageIndex';
 
 /** Overlaps the waits for storage and decryption. */
 const CONCURRENT_READ_COUNT = 10;
@@ -104,6 +108,7 @@ async function buildPackagePdf(
           indexPageCount,
         }),
       context.platform.loadFont,
+      { estimatedPageCount: estimateIndexPageCount(plannedPackage) },
     );
   }
   const documents = listDocuments(plannedPackage.parts);

@@ -6,6 +6,7 @@ import {
   type PDFDocument,
 } from '@cantoo/pdf-lib';
 import { readExifOrientation } from '../../utils/exifOrientation';
+import { addContent } from './addContent';
 
 /** Adds an A4 page that shows `jpegBytes` upright, without recompressing it. */
 export async function appendJpeg(
@@ -24,14 +25,9 @@ export async function appendJpeg(
   const signedWidth = isMirrored ? -width : width;
   const left = (page.getWidth() - signedWidth) / 2;
   const bottom = (page.getHeight() - height) / 2;
-  const operators = [
+  addContent(page, [
     concatTransformationMatrix(signedWidth, 0, 0, height, left, bottom),
     drawObject(page.node.newXObject('Scan', image.ref)),
-  ];
-  // `drawImage` would start a compressor for these few bytes on every page.
-  const { context } = output;
-  page.node.addContentStream(
-    context.register(context.stream(operators.join('\n'))),
-  );
+  ]);
   page.setRotation(degrees(clockwiseDegrees));
 }

@@ -13,19 +13,26 @@ async function mergeDocuments(kind: 'pdf' | 'image', ...files: Uint8Array[]) {
   return parsePdf(await writer.saveBytes());
 }
 
-async function printRows(rows: Table['rows']): Promise<string[]> {
+function printRows(rows: Table['rows']): Promise<string[]> {
+  return printReport(() => rows);
+}
+
+async function printReport(
+  buildRows: (reportPageCount: number) => Table['rows'],
+  estimatedPageCount?: number,
+): Promise<string[]> {
   const columns = [
     { title: 'Provider', widthWeight: 9 },
     { title: 'Amount', widthWeight: 1, isRightAligned: true },
   ];
   const writer = await createPdfWriter();
   await writer.appendReport(
-    () => ({
+    reportPageCount => ({
       language: 'en',
       orientation: 'portrait',
       title: 'Title',
       subtitle: '',
-      tables: [{ title: 'Bills', columns, rows }],
+      tables: [{ title: 'Bills', columns, rows: buildRows(reportPageCount) }],
       continuationLabel: '(continued)',
       notesTitle: 'Notes',
       notes: [],
@@ -34,6 +41,7 @@ async function printRows(rows: Table['rows']): Promise<string[]> {
       formatPageNumber: (pageNumber, pageCount) => `${pageNumber}/${pageCount}`,
     }),
     createTestDevice().platform.loadFont,
+    { estimatedPageCount },
   );
   return parsePdf(await writer.saveBytes()).pages.map(page => page.text);
 }
@@ -119,6 +127,18 @@ describe('appendReport', () => {
 
     expect(pageTexts[1]).toMatch(/^Bills \(continued\) Provider Amount Praxis/);
   });
+
+  it.each([1, 2, 3])(
+    'passes the true page count for an estimate of %i',
+    async estimatedPageCount => {
+      const [pageText] = await printReport(
+        pageCount => [[`${pageCount} pages`], ...twoPageRows],
+        estimatedPageCount,
+      );
+
+      expect(pageText).toContain('2 pages');
+    },
+  );
 
   it('numbers the pages', async () => {
     const pageTexts = await printRows(twoPageRows);

@@ -14,12 +14,21 @@ import { embedReportFonts } from './report/reportFonts';
 /** Saving waits for a timer after this many objects. */
 const OBJECTS_PER_TICK = 200;
 
+interface ReportOptions {
+  /** The first `reportPageCount` to try. */
+  estimatedPageCount?: number;
+  progress?: ProgressOptions;
+}
+
 export interface PdfWriter {
-  /** `buildReport` receives the report's own page count, for page references. */
+  /**
+   * `buildReport` receives the report's own page count, for page references.
+   * If it returns the same object for every count, that is laid out only once.
+   */
   appendReport: (
     buildReport: (reportPageCount: number) => Report,
     loadFont: AppPlatform['loadFont'],
-    progress?: ProgressOptions,
+    options?: ReportOptions,
   ) => Promise<void>;
   /** Rejects with `document_damaged` when `bytes` cannot be parsed. */
   appendDocument: (
@@ -35,14 +44,18 @@ export async function createPdfWriter(): Promise<PdfWriter> {
   output.setCreator('Belegklar');
 
   return {
-    async appendReport(buildReport, loadFont, progress) {
+    async appendReport(buildReport, loadFont, options = {}) {
+      const { estimatedPageCount = 1, progress } = options;
       const fonts = await embedReportFonts(output, loadFont);
-      let assumedPageCount = 1;
-      const report = buildReport(assumedPageCount);
+      const report = buildReport(estimatedPageCount);
       let pages = layoutReport(report, fonts);
-      while (pages.length > assumedPageCount) {
-        assumedPageCount = pages.length;
-        pages = layoutReport(buildReport(assumedPageCount), fonts);
+      const finalReport =
+        pages.length === estimatedPageCount
+          ? report
+          : buildReport(pages.length);
+      // Page references never wrap, so correcting them keeps the page count.
+      if (finalReport !== report) {
+        pages = layoutReport(finalReport, fonts);
       }
       output.setTitle(report.title);
       output.setLanguage(report.language);

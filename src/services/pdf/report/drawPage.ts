@@ -14,6 +14,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { LIGHT_COLORS, type ColorName } from '../../../constants/colors';
 import { memoize } from '../../../utils/memoize';
+import { addContent } from '../addContent';
 import { PAGE_MARGIN, type PageLayout } from './layoutReport';
 import type { RowLayout } from './layoutRow';
 import type { ReportFonts } from './reportFonts';
@@ -32,9 +33,10 @@ export function drawPage(
     semiBold: page.node.newFontDictionary('B', fonts.semiBold.reference),
   };
   const getColorOperator = memoize(createColorOperator);
+  const operators: PDFOperator[] = [];
 
   function fillBand(color: ColorName, bottomY: number, bandHeight: number) {
-    page.pushOperators(
+    operators.push(
       getColorOperator(color),
       rectangle(
         PAGE_MARGIN,
@@ -56,12 +58,12 @@ export function drawPage(
     }
     row.lines.forEach(({ text, style, left, top }, lineIndex) => {
       if (style !== row.lines[lineIndex - 1]?.style) {
-        page.pushOperators(
+        operators.push(
           getColorOperator(style.color),
           setFontAndSize(fontNames[style.weight], style.fontSize),
         );
       }
-      page.pushOperators(
+      operators.push(
         beginText(),
         moveText(
           roundOperand(PAGE_MARGIN + left),
@@ -80,6 +82,7 @@ export function drawPage(
     topY -= row.height;
   }
   drawRow(footer, PAGE_MARGIN + footer.style.paddingTop);
+  addContent(page, operators);
 }
 
 function createColorOperator(color: ColorName): PDFOperator {

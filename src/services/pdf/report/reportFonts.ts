@@ -59,6 +59,17 @@ async function embedFont(
     unitWidth: pdfFont.widthOfTextAtSize(character, 1),
   }));
 
+  // Names, dates and titles repeat, and most texts are measured more than once.
+  const getGlyphRun = memoize((text: string) => {
+    const run = { hexCodes: '', unitWidth: 0 };
+    for (const character of text) {
+      const { hexCode, unitWidth } = getGlyph(character);
+      run.hexCodes += hexCode;
+      run.unitWidth += unitWidth;
+    }
+    return run;
+  });
+
   function isSupported(text: string): boolean {
     return Array.from(text).every(character =>
       supportedCharacters.has(character),
@@ -82,15 +93,8 @@ async function embedFont(
     canPrint: text => isSupported(normalizeText(text)),
     toPrintableText: text =>
       Array.from(normalizeText(text), toPrintableCharacter).join(''),
-    measureWidth: (text, fontSize) =>
-      Array.from(text).reduce(
-        (width, character) => width + getGlyph(character).unitWidth * fontSize,
-        0,
-      ),
-    encodeText: text =>
-      PDFHexString.of(
-        Array.from(text, character => getGlyph(character).hexCode).join(''),
-      ),
+    measureWidth: (text, fontSize) => getGlyphRun(text).unitWidth * fontSize,
+    encodeText: text => PDFHexString.of(getGlyphRun(text).hexCodes),
   };
 }
 
