@@ -33,7 +33,7 @@ test('scrolls to the first error', async ({ app, page }) => {
 test('moves the focus to the next field with the return key', async ({
   page,
 }) => {
-  await page.getByLabel('Benefit rate').press('Enter');
+  await page.getByLabel('Benefit rate', { exact: true }).press('Enter');
 
   await expect(page.getByLabel('Insurer rate')).toBeFocused();
 });

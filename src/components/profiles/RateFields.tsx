@@ -3,8 +3,11 @@ import { exceedsFullCoverage, getDefaultInsurerRate } from '../../domain/rates';
 import { ratesSchema } from '../../domain/records/profile';
 import { rateSchema } from '../../domain/validation';
 import type { FieldBinding } from '../../hooks/useForm';
+import { useFormats } from '../../hooks/useLanguage';
 import { Banner } from '../common/Banner';
 import { EqualColumns } from '../common/EqualColumns';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { FieldFrame } from '../forms/FieldFrame';
 import { IntegerField } from '../forms/NumberFields';
 import { TriangleAlertIcon } from '../icons';
 
@@ -13,8 +16,11 @@ interface Props {
   insurerRate: FieldBinding<number | null>;
 }
 
+const USUAL_BENEFIT_RATES = [50, 70, 80];
+
 export function RateFields({ benefitRate, insurerRate }: Props) {
   const { t } = useTranslation('profiles');
+  const { formatPercent } = useFormats();
   const { data: validRates } = ratesSchema.safeParse({
     benefitRate: benefitRate.value,
     insurerRate: insurerRate.value,
@@ -33,10 +39,21 @@ export function RateFields({ benefitRate, insurerRate }: Props) {
 
   return (
     <>
+      <FieldFrame label={t('usualRates')}>
+        <SegmentedControl
+          label={t('usualRates')}
+          options={USUAL_BENEFIT_RATES.map(value => ({
+            value,
+            label: formatPercent(value),
+          }))}
+          value={benefitRate.value}
+          onSelect={rate => changeBenefitRate(benefitRate.name, rate)}
+        />
+      </FieldFrame>
       <EqualColumns>
         <IntegerField
           label={t('benefitRate')}
-          hint={t('benefitRateHint')}
+
           unit="%"
           {...benefitRate}
           onChange={changeBenefitRate}

@@ -45,6 +45,15 @@ describe('the profile editor', () => {
     ).toHaveTextContent(/Insurer 20%/);
   });
 
+  it('fills both rates from a usual benefit rate', async () => {
+    await openProfile('Anna');
+
+    await pressControl('radio', '80%');
+
+    expect(screen.getByLabelText('Benefit rate')).toHaveDisplayValue('80');
+    expect(screen.getByLabelText('Insurer rate')).toHaveDisplayValue('20');
+  });
+
   it('warns when the rates exceed 100 %', async () => {
     await openProfile('Anna');
 

@@ -97,7 +97,7 @@ test('bill editor', async ({ app }) => {
   await app.pressControl(t('billEditor:shareSection'));
   await app.pressControl(t('billEditor:rateOverride'), 'switch');
   await app.scrollToText(t('billEditor:rateOverride'));
-  await app.checkScreen('bill-editor-rates', t('profiles:benefitRateHint'));
+  await app.checkScreen('bill-editor-rates', t('profiles:usualRates'));
 
   await app.pressControl(t('common:actions.close'));
   await app.checkScreen('bill-editor-discard', t('common:discard.title'));
