@@ -17,6 +17,8 @@ export interface HomeSummary {
   totals: Record<Payer, ClaimTotals>;
   outstandingCents: number;
   earlierOutstandingCents: number;
+  /** Both payers' open totals for the bills dated in `year - 1`. */
+  previousYearOpenCents: number;
 }
 
 export async function getHomeSummary(
@@ -24,6 +26,10 @@ export async function getHomeSummary(
   year: number,
 ): Promise<HomeSummary> {
   const totals = await sumClaimsByPayer(database, getYearRange(year));
+  const previousYearTotals = await sumClaimsByPayer(
+    database,
+    getYearRange(year - 1),
+  );
   const outstandingClaims = await selectOutstandingClaims(database);
   const earlierClaims = outstandingClaims.filter(
     claim => getYear(claim.billDate) < year,
@@ -34,6 +40,10 @@ export async function getHomeSummary(
     outstandingCents: sumCents(
       Object.values(totals),
       payerTotals => payerTotals.outstandingCents,
+    ),
+    previousYearOpenCents: sumCents(
+      Object.values(previousYearTotals),
+      payerTotals => payerTotals.openCents,
     ),
     earlierOutstandingCents: sumCents(
       earlierClaims,

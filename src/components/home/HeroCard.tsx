@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: MIN_HEIGHTS.touchTarget,
     marginVertical: -10,
+    paddingVertical: 10,
   },
   action: { flexGrow: 1 },
 });

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.md,
   },
   shortcut: { alignItems: 'center', gap: SPACING.xs, minWidth: '19.9%' },
-  narrowShortcut: { minWidth: '33%' },
+  narrowShortcut: { minWidth: '33%', paddingHorizontal: SPACING.sm },
 });

@@ -50,8 +50,9 @@ export function TaskRow({ task }: Props) {
     });
   }
 
+  // The title of a `submit` task already names the payer.
   const details = joinDetails([
-    payer && t(`common:payer.${payer}`),
+    payer && kind !== 'submit' ? t(`common:payer.${payer}`) : null,
     describeTiming(),
   ]);
 

@@ -1,22 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../domain/tasks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { HomeSummary } from '../../services/home';
 import { ListCard } from '../common/Card';
-import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/Section';
 import { TextLink } from '../common/TextLink';
-import { CheckCheckIcon } from '../icons';
+import { NoTasksCard } from './NoTasksCard';
+import { PreviousYearRow } from './PreviousYearRow';
 import { TaskRow } from './TaskRow';
 
 interface Props {
   tasks: Task[];
+  summary: HomeSummary;
 }
 
 const VISIBLE_TASK_COUNT = 3;
 
-export function TaskSummary({ tasks }: Props) {
+export function TaskSummary({ tasks, summary }: Props) {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
+  const hasPreviousYearRow = summary.previousYearOpenCents > 0;
   return (
     <>
       <SectionHeader title={t('tasks.title')}>
@@ -27,29 +30,16 @@ export function TaskSummary({ tasks }: Props) {
           />
         )}
       </SectionHeader>
-      {tasks.length === 0 ? (
-        <NoTasksCard />
-      ) : (
+      {tasks.length > 0 || hasPreviousYearRow ? (
         <ListCard>
           {tasks.slice(0, VISIBLE_TASK_COUNT).map(task => (
             <TaskRow key={task.id} task={task} />
           ))}
+          {hasPreviousYearRow && <PreviousYearRow summary={summary} />}
         </ListCard>
+      ) : (
+        <NoTasksCard />
       )}
     </>
-  );
-}
-
-export function NoTasksCard() {
-  const { t } = useTranslation('home');
-  return (
-    <ListCard>
-      <ListRow
-        icon={CheckCheckIcon}
-        tone="success"
-        title={t('tasks.emptyTitle')}
-        subtitle={t('tasks.emptyMessage')}
-      />
-    </ListCard>
   );
 }

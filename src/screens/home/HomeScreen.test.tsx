@@ -70,6 +70,20 @@ describe('the totals', () => {
   });
 });
 
+describe('the bill editor', () => {
+  it.each(['Enter a bill', 'Record your first bill'])(
+    'opens with one tap on "%s"',
+    async buttonName => {
+      await addProfile(device.context);
+      renderApp(device);
+
+      await pressButton(buttonName);
+
+      expect(await screen.findByText('New bill')).toBeOnTheScreen();
+    },
+  );
+});
+
 describe('the to-do list', () => {
   it('says when there is nothing to do', async () => {
     await addBill(device.context);
@@ -77,6 +91,21 @@ describe('the to-do list', () => {
     renderApp(device);
 
     expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
+  });
+
+  it("opens the previous year's unsubmitted bills", async () => {
+    await addBill(device.context);
+    await addBill(device.context, {
+      provider: 'Praxis Vorjahr',
+      billDate: '2025-12-20',
+    });
+    renderApp(device);
+
+    await pressButton('Open from 2025');
+
+    expect(await screen.findByText(/^Praxis/)).toHaveTextContent(
+      'Praxis Vorjahr',
+    );
   });
 
   it('lists all tasks, most urgent first', async () => {

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { BackupHint } from '../../components/backup/BackupHint';
-import { EqualColumns } from '../../components/common/EqualColumns';
 import { IconButton } from '../../components/common/IconButton';
 import { Logo } from '../../components/common/Logo';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { HeroCard } from '../../components/home/HeroCard';
-import { PayerCard } from '../../components/home/PayerCard';
+import { PayerCards } from '../../components/home/PayerCards';
 import { Shortcuts } from '../../components/home/Shortcuts';
 import { TaskSummary } from '../../components/home/TaskSummary';
-import { SettingsIcon } from '../../components/icons';
+import { PlusIcon, SettingsIcon } from '../../components/icons';
 import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import { getYear } from '../../domain/calendarDate';
-import { PAYERS } from '../../domain/payer';
+import { useCanEdit } from '../../hooks/useAccess';
+import { useBillCreation } from '../../hooks/useBillCreation';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToday } from '../../hooks/useStore';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
@@ -24,9 +24,11 @@ import {
 import type { ScreenProps } from '../../types/navigation';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  const { t } = useTranslation(['common', 'settings']);
+  const { t } = useTranslation(['common', 'home', 'settings']);
   const today = useToday();
   const isNarrow = useIsNarrow();
+  const canEdit = useCanEdit();
+  const { enterBill } = useBillCreation();
   const summaryQuery = useGetHomeSummaryQuery(getYear(today));
   const tasksQuery = useListActiveTasksQuery(today);
   const refreshControl = useSyncRefreshControl();
@@ -37,11 +39,20 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       title={t('appName')}
       leading={<Logo size={36} />}
       actions={
-        <IconButton
-          icon={SettingsIcon}
-          label={t('settings:title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          {canEdit && (
+            <IconButton
+              icon={PlusIcon}
+              label={t('home:enterBill')}
+              onPress={enterBill}
+            />
+          )}
+          <IconButton
+            icon={SettingsIcon}
+            label={t('settings:title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       <ScrollContent refreshControl={refreshControl}>
@@ -49,21 +60,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         {summary && tasksQuery.data ? (
           <>
             <HeroCard summary={summary} />
-            {/* Stacked payer cards would push the shortcuts off the screen. */}
-            {isNarrow && <Shortcuts />}
-            <EqualColumns>
-              {PAYERS.map(payer => (
-                <PayerCard
-                  key={payer}
-                  payer={payer}
-                  year={summary.year}
-                  totals={summary.totals[payer]}
-                />
-              ))}
-            </EqualColumns>
-            {!isNarrow && <Shortcuts />}
+            {!isNarrow && <PayerCards summary={summary} />}
+            <Shortcuts />
+            <TaskSummary tasks={tasksQuery.data} summary={summary} />
+            {/* Stacked cards come last, so that the to-dos stay near the top. */}
+            {isNarrow && <PayerCards summary={summary} />}
             <BackupHint />
-            <TaskSummary tasks={tasksQuery.data} />
           </>
         ) : (
           <QueryState queries={[summaryQuery, tasksQuery]} />

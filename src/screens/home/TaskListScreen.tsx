@@ -5,7 +5,7 @@ import { ListSeparator } from '../../components/common/ListSeparator';
 import { QueryState } from '../../components/common/QueryState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TaskRow } from '../../components/home/TaskRow';
-import { NoTasksCard } from '../../components/home/TaskSummary';
+import { NoTasksCard } from '../../components/home/NoTasksCard';
 import { useScrollProps } from '../../hooks/useScrollProps';
 import { useToday } from '../../hooks/useStore';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';

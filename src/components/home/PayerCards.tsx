@@ -3,12 +3,14 @@ import { StyleSheet } from 'react-native';
 import { MIN_HEIGHTS, SPACING } from '../../constants/layout';
 import { getYearRange } from '../../domain/calendarDate';
 import type { ClaimTotals } from '../../domain/claim';
-import type { Payer } from '../../domain/payer';
+import { PAYERS, type Payer } from '../../domain/payer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
+import type { HomeSummary } from '../../services/home';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { EqualColumns } from '../common/EqualColumns';
 import { Column, Row } from '../common/Flex';
 import { IconTile } from '../common/IconTile';
 import { ProgressBar } from '../common/ProgressBar';
@@ -16,6 +18,10 @@ import { Touchable } from '../common/Touchable';
 import { PAYER_APPEARANCE } from '../icons/appearance';
 
 interface Props {
+  summary: HomeSummary;
+}
+
+interface PayerCardProps {
   payer: Payer;
   year: number;
   totals: ClaimTotals;
@@ -23,7 +29,22 @@ interface Props {
 
 const ROW_TOTALS = ['openCents', 'submittedCents', 'reimbursedCents'] as const;
 
-export function PayerCard({ payer, year, totals }: Props) {
+export function PayerCards({ summary: { year, totals } }: Props) {
+  return (
+    <EqualColumns>
+      {PAYERS.map(payer => (
+        <PayerCard
+          key={payer}
+          payer={payer}
+          year={year}
+          totals={totals[payer]}
+        />
+      ))}
+    </EqualColumns>
+  );
+}
+
+function PayerCard({ payer, year, totals }: PayerCardProps) {
   const { t } = useTranslation(['home', 'common']);
   const { formatAmount } = useFormats();
   const navigation = useAppNavigation();
