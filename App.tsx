@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { ToastDismissalArea } from './src/components/common/Toast';
 import { AppearanceProvider } from './src/components/startup/AppearanceProvider';
 import { IntentProvider } from './src/components/startup/IntentProvider';
 import { LockGuard } from './src/components/startup/LockGuard';
@@ -31,7 +32,9 @@ export function App({ platform }: Props) {
                 <LockGuard>
                   <StartupGuard>
                     <RenderErrorBoundary>
-                      <NavigationRoot />
+                      <ToastDismissalArea>
+                        <NavigationRoot />
+                      </ToastDismissalArea>
                     </RenderErrorBoundary>
                   </StartupGuard>
                 </LockGuard>

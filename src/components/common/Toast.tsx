@@ -1,6 +1,11 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   MAX_CONTENT_WIDTH,
@@ -8,6 +13,7 @@ import {
   RADII,
   SPACING,
 } from '../../constants/layout';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/typography';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { hideToast } from '../../store/slices/toastSlice';
@@ -18,7 +24,9 @@ import { Icon } from './Icon';
 
 const CONFIRMATION_DURATION_MS = 2_500;
 const ERROR_DURATION_MS = 8_000;
-const FOOTER_CLEARANCE = 92;
+const FOOTER_PADDING = 48;
+/** Two lines of a button's label. */
+const FOOTER_TEXT_HEIGHT = 2 * TEXT_STYLES.label.lineHeight;
 
 /** Announces the current toast, shows it and hides it after its duration. */
 export function Toast() {
@@ -44,15 +52,18 @@ export function Toast() {
 export function ToastOverlay() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const toast = useCurrentToast();
   if (!toast) {
     return null;
   }
   const { message, isError } = toast;
+  const footerHeight =
+    FOOTER_PADDING + FOOTER_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   // An error stays clear of the keyboard, a confirmation of the header and footer.
   const position = isError
     ? { top: insets.top + SPACING.sm }
-    : { bottom: insets.bottom + FOOTER_CLEARANCE };
+    : { bottom: insets.bottom + footerHeight };
 
   return (
     <View style={[styles.overlay, position]}>
@@ -76,6 +87,29 @@ export function ToastOverlay() {
   );
 }
 
+/** Hides a confirmation at the next touch, so that it never covers the form or sheet that opens next. */
+export function ToastDismissalArea({ children }: PropsWithChildren) {
+  const dispatch = useStoreDispatch();
+  const toast = useCurrentToast();
+
+  /** Returns `false`, which leaves the touch to its target. */
+  function hideConfirmation(): boolean {
+    if (toast && !toast.isError) {
+      dispatch(hideToast());
+    }
+    return false;
+  }
+
+  return (
+    <View
+      onStartShouldSetResponderCapture={hideConfirmation}
+      style={styles.dismissalArea}
+    >
+      {children}
+    </View>
+  );
+}
+
 function useCurrentToast(): { message: string; isError: boolean } | null {
   const { t } = useTranslation('errors');
   const content = useStoreSelector(state => state.toast.content);
@@ -90,6 +124,7 @@ function useCurrentToast(): { message: string; isError: boolean } | null {
 }
 
 const styles = StyleSheet.create({
+  dismissalArea: { flex: 1 },
   overlay: {
     position: 'absolute',
     left: SPACING.lg,
