@@ -16,13 +16,10 @@ interface Props {
 export function SelectionActions({ selection, payer }: Props) {
   const { t } = useTranslation('billList');
   // The ids are copied, because the changed bills can drop out of the filter.
-  const [action, setAction] = useState<{
-    name: 'submit' | 'pay';
-    billIds: string[];
-  }>();
+  const [billIdsToSubmit, setBillIdsToSubmit] = useState<string[]>();
+  const [billIdsToPay, setBillIdsToPay] = useState<string[]>();
   const billIds = [...selection.selectedIds];
   const isDisabled = billIds.length === 0;
-  const closeSheet = () => setAction(undefined);
 
   return (
     <>
@@ -30,27 +27,27 @@ export function SelectionActions({ selection, payer }: Props) {
         icon={SendIcon}
         label={t('submit.action')}
         isDisabled={isDisabled}
-        onPress={() => setAction({ name: 'submit', billIds })}
+        onPress={() => setBillIdsToSubmit(billIds)}
       />
       <Button
         variant="text"
         label={t('pay.action')}
         isDisabled={isDisabled}
-        onPress={() => setAction({ name: 'pay', billIds })}
+        onPress={() => setBillIdsToPay(billIds)}
       />
-      {action?.name === 'submit' && (
+      {billIdsToSubmit && (
         <SubmitSheet
-          billIds={action.billIds}
+          billIds={billIdsToSubmit}
           payer={payer}
           onSubmitted={selection.endSelection}
-          onClose={closeSheet}
+          onClose={() => setBillIdsToSubmit(undefined)}
         />
       )}
-      {action?.name === 'pay' && (
+      {billIdsToPay && (
         <MarkPaidSheet
-          billIds={action.billIds}
+          billIds={billIdsToPay}
           onPaid={selection.endSelection}
-          onClose={closeSheet}
+          onClose={() => setBillIdsToPay(undefined)}
         />
       )}
     </>
