@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/colors';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormats } from '../../hooks/useLanguage';
 import { AppText } from './AppText';
 import { Row } from './Flex';
@@ -13,12 +14,15 @@ interface Props {
 
 export function AmountRow({ label, cents, color }: Props) {
   const amountText = useFormats().formatAmount(cents);
+  const isNarrow = useIsNarrow();
   return (
     <Row
       accessible
       role="group"
       aria-label={`${label}: ${amountText}`}
       isSpread
+      isWrapping={isNarrow}
+      style={styles.row}
     >
       <AppText variant={color ? 'smallLabel' : 'secondary'} color={color}>
         {label}
@@ -31,5 +35,6 @@ export function AmountRow({ label, cents, color }: Props) {
 }
 
 const styles = StyleSheet.create({
-  amount: { flexShrink: 0 },
+  row: { rowGap: 0 },
+  amount: { flexShrink: 0, marginLeft: 'auto' },
 });

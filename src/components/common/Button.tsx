@@ -5,7 +5,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { MIN_HEIGHTS, RADII, SPACING } from '../../constants/layout';
+import { MIN_HEIGHTS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
 import type { IconComponent } from '../icons';
 import { AppText } from './AppText';
@@ -97,7 +97,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_HEIGHTS.button,
     paddingHorizontal: 20,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
+    // A pill at one line. A larger radius would cut into a wrapped label.
+    borderRadius: MIN_HEIGHTS.button / 2,
     borderWidth: 1,
     borderColor: 'transparent',
   },

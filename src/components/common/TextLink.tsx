@@ -44,10 +44,11 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: {
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: MIN_HEIGHTS.touchTarget,
     margin: -SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    padding: SPACING.sm,
   },
   underlined: { textDecorationLine: 'underline' },
 });

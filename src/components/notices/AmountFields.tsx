@@ -51,7 +51,7 @@ export function AmountFields({ form, reading }: Props) {
           />
         </EqualColumns>
         {firstWithholding.amountCents !== null && (
-          <Row isSpread>
+          <Row isSpread isWrapping>
             <AppText variant="secondary">
               {t('withheld.forYear', {
                 year: firstWithholding.year ?? defaultYear,

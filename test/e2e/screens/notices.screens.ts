@@ -1,3 +1,4 @@
+import { getFixturePath } from '../../fixtures/readFixture';
 import { test } from '../fixtures';
 
 test.beforeEach(async ({ app }) => {
@@ -55,4 +56,20 @@ test('notice editor', async ({ app }) => {
   await app.checkScreen('notice-editor-two-years', t('notices:withheld.year'));
   await app.pressControl(t('common:actions.save'));
   await app.checkScreen('notice-gross-proposal', t('notices:gross.title'));
+});
+
+test('notice read from a PDF', async ({ app, page }) => {
+  const { t } = app;
+  await app.pressControl(t('notices:add'));
+  await app.pressControl(t('notices:attach'));
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.pressControl(t('documents:choosePdf')),
+  ]);
+  await fileChooser.setFiles(
+    getFixturePath('notices/benefits-table-deductible.pdf'),
+  );
+  await app.checkScreen('notice-editor-read', t('common:reviewReadValues'));
+  await app.scrollToText(t('notices:addBill'));
+  await app.checkScreen('notice-editor-read-items', t('notices:addBill'));
 });
