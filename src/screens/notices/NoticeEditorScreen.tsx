@@ -9,7 +9,7 @@ import { DocumentsField } from '../../components/forms/DocumentsField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { getAttachmentChanges } from '../../components/forms/getAttachmentChanges';
 import { PaperclipIcon, SparklesIcon } from '../../components/icons';
-import { BalanceSummary } from '../../components/notices/BalanceSummary';
+import { FormBalanceSummary } from '../../components/notices/FormBalanceSummary';
 import { GrossProposalSheet } from '../../components/notices/GrossProposalSheet';
 import { NoticeFields } from '../../components/notices/NoticeFields';
 import {
@@ -20,15 +20,10 @@ import {
   resolveWithholdings,
   type NoticeFormValues,
 } from '../../components/notices/noticeFormValues';
-import {
-  calculateNoticeBalance,
-  proposeGrossItems,
-} from '../../domain/noticeBalance';
+import { proposeGrossItems } from '../../domain/noticeBalance';
 import type { MatchedItem } from '../../domain/noticeItems';
-import { centsSchema } from '../../domain/validation';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useForm } from '../../hooks/useForm';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNoticeReading } from '../../hooks/useNoticeReading';
 import { useToday } from '../../hooks/useStore';
 import { useGetBillDetailQuery } from '../../store/api/billEndpoints';
@@ -80,7 +75,6 @@ export function NoticeEditorScreen({ route }: ScreenProps<'NoticeEditor'>) {
 
 function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
   const { t } = useTranslation(['notices', 'common']);
-  const isNarrow = useIsNarrow();
   const { isExiting, exitEditor } = useEditorExit();
   const [saveNotice, { isLoading: isSaving }] = useSaveNoticeMutation();
   const [isAttaching, setIsAttaching] = useState(
@@ -136,14 +130,6 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
   const { id, payer, items, documents } = form.values;
   const titleKey =
     id === null ? (`newTitle.${payer}` as const) : (`name.${payer}` as const);
-  const totalPaidCents = centsSchema.safeParse(form.values.totalPaidCents).data;
-  const balance = calculateNoticeBalance(
-    {
-      totalPaidCents: totalPaidCents ?? 0,
-      withholdings: resolveWithholdings(form.values),
-    },
-    items,
-  );
 
   return (
     <FormScreen
@@ -160,16 +146,7 @@ function NoticeEditor({ initialValues }: { initialValues: NoticeFormValues }) {
           />
         )
       }
-      summary={
-        items.length > 0 && (
-          <BalanceSummary
-            payer={payer}
-            balance={balance}
-            isCompact={isNarrow}
-            hasTotal={totalPaidCents !== undefined}
-          />
-        )
-      }
+      summary={items.length > 0 && <FormBalanceSummary values={form.values} />}
     >
       {isAttaching && (
         <DocumentsField
