@@ -63,7 +63,9 @@ export function BillSections({ filter, selection, onClearFilter }: Props) {
     <StateMessage
       icon={SearchXIcon}
       title={t('noResults.title')}
-      message={t('noResults.message')}
+      message={t(
+        filter.searchText ? 'noResults.message' : 'noResults.filterMessage',
+      )}
     >
       <Button
         variant="outline"
