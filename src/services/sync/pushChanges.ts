@@ -4,13 +4,17 @@ import {
   selectOutboxRows,
 } from '../../db/outbox';
 import { selectRecord } from '../../db/records';
+import type { OutboxRow } from '../../db/schema';
 import { serializeChange, type Change } from '../../domain/sync/change';
 import type { ProgressOptions } from '../../types/progress';
+import { splitIntoBatches } from '../../utils/collections';
 import { callBackend } from './callBackend';
 import { createChangeCipher } from './syncCipher';
 import { assertSessionActive, type SyncSession } from './syncSession';
 
 export const MAX_CONCURRENT_PUSH_COUNT = 20;
+/** Deleting outbox rows re-encrypts scattered index pages, so ten batches share a commit. */
+const CHANGES_PER_COMMIT = 10 * MAX_CONCURRENT_PUSH_COUNT;
 
 interface PendingChange extends Change {
   changeId: string;
@@ -25,18 +29,49 @@ export async function pushChanges(
   let remainingCount = await countOutboxRows(session.database);
 
   while (remainingCount > 0) {
-    onProgress(pushedCount / (pushedCount + remainingCount));
-    const batch = await selectNextBatch(session);
-    await pushBatch(session, batch);
-    pushedCount += batch.length;
+    const totalCount = pushedCount + remainingCount;
+    const rows = await selectOutboxRows(session.database, CHANGES_PER_COMMIT);
+    await pushRows(session, rows, confirmedCount =>
+      onProgress((pushedCount + confirmedCount) / totalCount),
+    );
+    pushedCount += rows.length;
     remainingCount = await countOutboxRows(session.database);
   }
 }
 
-function selectNextBatch(session: SyncSession): Promise<PendingChange[]> {
+/** Deletes the confirmed `rows` even when it rejects, so a poor connection still makes progress. */
+async function pushRows(
+  session: SyncSession,
+  rows: readonly OutboxRow[],
+  onBatchStart: (confirmedCount: number) => void,
+): Promise<void> {
+  const confirmedIds: string[] = [];
+  try {
+    for (const batch of splitIntoBatches(rows, MAX_CONCURRENT_PUSH_COUNT)) {
+      onBatchStart(confirmedIds.length);
+      const changes = await selectChanges(session, batch);
+      const results = await Promise.allSettled(
+        changes.map(async change => {
+          await pushChange(session, change);
+          confirmedIds.push(change.changeId);
+        }),
+      );
+      const failure = results.find(result => result.status === 'rejected');
+      if (failure) {
+        throw failure.reason;
+      }
+    }
+  } finally {
+    await deleteOutboxRows(session.database, confirmedIds);
+  }
+}
+
+function selectChanges(
+  session: SyncSession,
+  rows: readonly OutboxRow[],
+): Promise<PendingChange[]> {
   return session.database.transaction().execute(async transaction => {
     await assertSessionActive(transaction, session);
-    const rows = await selectOutboxRows(transaction, MAX_CONCURRENT_PUSH_COUNT);
     const changes: PendingChange[] = [];
     for (const { changeId, entity, entityId } of rows) {
       const record = await selectRecord(transaction, entity, entityId);
@@ -46,36 +81,14 @@ function selectNextBatch(session: SyncSession): Promise<PendingChange[]> {
   });
 }
 
-/** Confirms the successful pushes before it rejects, so a poor connection still makes progress. */
-async function pushBatch(
-  session: SyncSession,
-  batch: readonly PendingChange[],
-): Promise<void> {
-  const results = await Promise.allSettled(
-    batch.map(change => pushChange(session, change)),
-  );
-  await deleteOutboxRows(
-    session.database,
-    results
-      .filter(result => result.status === 'fulfilled')
-      .map(result => result.value),
-  );
-  const failure = results.find(result => result.status === 'rejected');
-  if (failure) {
-    throw failure.reason;
-  }
-}
-
-/** Resolves the `changeId` that the server has confirmed. */
 async function pushChange(
   { platform, syncState }: SyncSession,
   change: PendingChange,
-): Promise<string> {
+): Promise<void> {
   const { changeId } = change;
   const cipher = createChangeCipher(platform.cryptography, syncState, changeId);
   const ciphertext = await cipher.encryptText(serializeChange(change));
   await callBackend(platform, backend =>
     backend.pushChange(syncState.householdId, { changeId, ciphertext }),
   );
-  return changeId;
 }
