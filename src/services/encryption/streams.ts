@@ -111,20 +111,28 @@ export async function createDecryptingReader(
   // Reading the first chunk here also authenticates an empty plaintext.
   let unreadBytes = await readChunk();
 
+  function takeUnreadBytes(maxLength: number): Uint8Array {
+    const part = unreadBytes.subarray(0, maxLength);
+    unreadBytes = unreadBytes.subarray(part.length);
+    return part;
+  }
+
   async function pipeBytes(length: number, sink: ByteSink): Promise<void> {
     let remainingByteCount = length;
     while (remainingByteCount > 0) {
       if (unreadBytes.length === 0) {
         unreadBytes = await readChunk();
       }
-      const part = unreadBytes.subarray(0, remainingByteCount);
-      unreadBytes = unreadBytes.subarray(part.length);
+      const part = takeUnreadBytes(remainingByteCount);
       remainingByteCount -= part.length;
       await sink(part);
     }
   }
 
   async function readBytes(length: number): Promise<Uint8Array> {
+    if (length <= unreadBytes.length) {
+      return takeUnreadBytes(length);
+    }
     const bytes = new Uint8Array(length);
     let offset = 0;
     await pipeBytes(length, part => {
