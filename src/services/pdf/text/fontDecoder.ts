@@ -1,7 +1,6 @@
-import { parseToUnicode, PDFArray } from '@cantoo/pdf-lib';
 import { Encodings, Font, FontNames } from '@cantoo/pdf-lib/standard-fonts';
+import { readCompositeWidths, readUnicodeMap } from './fontTables';
 import {
-  decodeStream,
   getElements,
   getEntry,
   getName,
@@ -23,8 +22,6 @@ export type FontDecoder = (bytes: Uint8Array) => FontCharacter[];
 const GLYPH_SPACE_SCALE = 0.001;
 const DEFAULT_SIMPLE_WIDTH = 500;
 const DEFAULT_COMPOSITE_WIDTH = 1000;
-const MAX_CHARACTER_CODE = 0xffff;
-const MAX_UNICODE_MAP_BYTE_COUNT = 250_000;
 const SPACE_CODE = 32;
 
 /** Keeps a number with an undecodable digit from being read as a shorter one. */
@@ -67,9 +64,7 @@ const STANDARD_FONTS: [RegExp, FontNames][] = [
 ];
 
 export function createFontDecoder(font: OptionalObject): FontDecoder {
-  const textByCode = parseToUnicode(
-    decodeStream(getEntry(font, 'ToUnicode'), MAX_UNICODE_MAP_BYTE_COUNT),
-  );
+  const textByCode = readUnicodeMap(font);
   return getName(getEntry(font, 'Subtype')) === 'Type0'
     ? createCompositeDecoder(font, textByCode)
     : createSimpleDecoder(
@@ -168,28 +163,4 @@ function createCompositeDecoder(
         hasWordSpacing: false,
       };
     });
-}
-
-/** `W` mixes the forms `firstCode [width ...]` and `firstCode lastCode width`. */
-function readCompositeWidths(font: OptionalObject): Map<number, number> {
-  const elements = getElements(getEntry(font, 'W'));
-  const widthByCode = new Map<number, number>();
-  let index = 0;
-  while (index < elements.length) {
-    const [first, second, third] = elements.slice(index, index + 3);
-    const firstCode = Math.max(getNumber(first) ?? 0, 0);
-    if (second instanceof PDFArray) {
-      getNumbers(second).forEach((width, offset) => {
-        widthByCode.set(firstCode + offset, width);
-      });
-      index += 2;
-    } else {
-      const lastCode = Math.min(getNumber(second) ?? 0, MAX_CHARACTER_CODE);
-      for (let code = firstCode; code <= lastCode; code += 1) {
-        widthByCode.set(code, getNumber(third) ?? 0);
-      }
-      index += 3;
-    }
-  }
-  return widthByCode;
 }
