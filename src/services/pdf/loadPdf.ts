@@ -1,5 +1,4 @@
-import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
-import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
+import { arrayAsString, ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import { AppError } from '../../domain/errors';
 import { getEntry, getNumber } from './text/pdfObjects';
 
@@ -50,7 +49,7 @@ function hasAllPages(document: PDFDocument): boolean {
 
 /** pdf-lib accepts a truncated file and silently drops the missing objects. */
 function assertPdfMarkers(bytes: Uint8Array): void {
-  const head = isomorphicDecode(bytes.subarray(0, MARKER_SEARCH_BYTE_COUNT));
+  const head = arrayAsString(bytes.subarray(0, MARKER_SEARCH_BYTE_COUNT));
   if (!head.includes('%PDF-')) {
     throw new AppError(
       'pdf_invalid',
@@ -70,7 +69,7 @@ function assertPdfMarkers(bytes: Uint8Array): void {
 
 /** Ignores the earlier marker of a linearized or updated file, which objects follow. */
 function hasFinalMarker(bytes: Uint8Array, searchByteCount: number): boolean {
-  const tail = isomorphicDecode(bytes.subarray(-searchByteCount));
+  const tail = arrayAsString(bytes.subarray(-searchByteCount));
   const markerIndex = tail.lastIndexOf('%%EOF');
   return (
     markerIndex !== -1 && !OBJECT_HEADER_PATTERN.test(tail.slice(markerIndex))

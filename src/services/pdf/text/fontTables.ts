@@ -1,5 +1,4 @@
-import { parseToUnicode, PDFArray } from '@cantoo/pdf-lib';
-import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
+import { arrayAsString, parseToUnicode, PDFArray } from '@cantoo/pdf-lib';
 import {
   decodeStream,
   getElements,
@@ -22,7 +21,7 @@ const RANGE_PATTERN =
 
 /** Returns an empty map for a `ToUnicode` stream that is missing or exceeds a limit. */
 export function readUnicodeMap(font: OptionalObject): Map<number, string> {
-  const source = isomorphicDecode(
+  const source = arrayAsString(
     decodeStream(getEntry(font, 'ToUnicode'), MAX_UNICODE_MAP_BYTE_COUNT),
   );
   return hasBoundedRanges(source)
