@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { NoticeBalance } from '../../domain/noticeBalance';
 import type { Payer } from '../../domain/payer';
 import { AmountRow } from '../common/AmountRow';
-import { Column, Row } from '../common/Flex';
-import { Icon } from '../common/Icon';
+import { Column } from '../common/Flex';
 import { CircleAlertIcon, CircleCheckIcon } from '../icons';
 
 interface Props {
@@ -47,18 +46,7 @@ export function BalanceSummary({
       {!isCompact && withheldCents > 0 && (
         <AmountRow label={t(`deductible.${payer}`)} cents={-withheldCents} />
       )}
-      {hasTotal && (
-        <Row gap="xs">
-          <Icon icon={result.icon} color={result.color} size={18} />
-          <Column isFlexible>
-            <AmountRow
-              label={result.label}
-              cents={result.cents}
-              color={result.color}
-            />
-          </Column>
-        </Row>
-      )}
+      {hasTotal && <AmountRow {...result} />}
     </Column>
   );
 }
