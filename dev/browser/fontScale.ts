@@ -6,7 +6,7 @@ import {
 
 const TEXT_SELECTOR = '[dir=auto]:not([data-scaled])';
 /** The app sets `allowFontScaling={false}` inside charts and decorations. */
-const FIXED_TEXT_SELECTOR = '[role=figure] *, [aria-hidden=true] > *';
+const FIXED_TEXT_SELECTOR = '[role=figure] *, [aria-hidden=true] *';
 
 /**
  * Approximates a phone's text size setting. react-native-web always reports a
@@ -22,7 +22,12 @@ export function simulateFontScale(fontScale: number): void {
     ].filter(element => !element.matches(FIXED_TEXT_SELECTOR));
     elements.forEach(element => scaleText(element, fontScale));
     elements.filter(isFittedText).forEach(shrinkTextToFit);
-  }).observe(document.body, { childList: true, subtree: true });
+  }).observe(document.body, {
+    childList: true,
+    subtree: true,
+    // A screen in the background is `aria-hidden` until the user returns to it.
+    attributeFilter: ['aria-hidden'],
+  });
 }
 
 function scaleText(element: HTMLElement, fontScale: number): void {
