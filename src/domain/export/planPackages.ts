@@ -6,7 +6,7 @@ import { getLimitBytes, type PackageOptions } from './packageOptions';
 const PAGE_OVERHEAD_BYTES = 1_000;
 /** Two font subsets, the heading and the footer. */
 const INDEX_BASE_BYTES = 16_000;
-const INDEX_ROW_BYTES = 300;
+const INDEX_ROW_BYTES = 1_400;
 
 /** An entry with all of its documents, or with some if they fit no single package. */
 export interface PackagePart {
