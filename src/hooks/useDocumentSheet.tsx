@@ -43,10 +43,14 @@ export function useDocumentSheet(): DocumentSheet {
     return new Promise(resolve => {
       cancelSheetRef.current = () => resolve(null);
       sheetCountRef.current += 1;
+      const sheetNumber = sheetCountRef.current;
       setSheetElement(
-        <Fragment key={sheetCountRef.current}>
+        <Fragment key={sheetNumber}>
           {renderSheet(result => {
-            setSheetElement(null);
+            // A newer sheet can open while this one is still closing.
+            if (sheetNumber === sheetCountRef.current) {
+              setSheetElement(null);
+            }
             resolve(result);
           })}
         </Fragment>,
