@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/useLanguage';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -29,7 +30,9 @@ export function OperationProgress({ label, fraction, onCancel }: Props) {
       >
         <Row isSpread>
           <AppText variant="smallLabel">{label}</AppText>
-          <AppText variant="amount">{formatPercent(percent)}</AppText>
+          <AppText variant="amount" style={styles.percent}>
+            {formatPercent(percent)}
+          </AppText>
         </Row>
         <ProgressBar
           total={100}
@@ -44,3 +47,7 @@ export function OperationProgress({ label, fraction, onCancel }: Props) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  percent: { flexShrink: 0 },
+});

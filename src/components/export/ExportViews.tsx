@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_PACKAGE_OPTIONS } from '../../domain/export/packageOptions';
+import {
+  DEFAULT_PACKAGE_OPTIONS,
+  type PackageOptions,
+} from '../../domain/export/packageOptions';
 import type { TaxSummaryOptions } from '../../domain/export/taxSummary';
 import type { Profile } from '../../domain/records/profile';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -24,8 +27,12 @@ export function ExportViews({
   initialTaxYear,
 }: Props) {
   const { t } = useTranslation('export');
+  const hasBenefits = profiles.some(profile => profile.benefitRate > 0);
   const [output, setOutput] = useState(initialOutput);
-  const [packageOptions, setPackageOptions] = useState(DEFAULT_PACKAGE_OPTIONS);
+  const [packageOptions, setPackageOptions] = useState<PackageOptions>({
+    ...DEFAULT_PACKAGE_OPTIONS,
+    payer: hasBenefits ? 'benefits' : 'insurer',
+  });
   const [taxOptions, setTaxOptions] = useState<TaxSummaryOptions>({
     year: initialTaxYear,
     profileIds: null,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isOversized, listDocuments } from '../../domain/export/planPackages';
 import type { PackagePreview } from '../../services/export/packagePreview';
-import { RefundWarnings } from '../bills/RefundWarnings';
 import { Banner } from '../common/Banner';
 import { PauseIcon, TriangleAlertIcon } from '../icons';
 import { MissingDocumentsBanner } from './MissingDocumentsBanner';
@@ -18,7 +17,6 @@ export function PackageWarnings({ preview }: Props) {
     .filter(document => isOversized(document, options)).length;
   return (
     <>
-      <RefundWarnings refunds={preview.refundsAtRisk} />
       {heldBillCount > 0 && (
         <Banner
           tone="neutral"

@@ -10,6 +10,7 @@ import {
 } from '../../services/export/sharePackages';
 import { useGetPackagePreviewQuery } from '../../store/api/exportEndpoints';
 import { toggleItem } from '../../utils/collections';
+import { RefundWarnings } from '../bills/RefundWarnings';
 import { SubmitSheet } from '../bills/SubmitSheet';
 import { Button } from '../common/Button';
 import { ScreenLayout } from '../common/ScreenLayout';
@@ -52,13 +53,19 @@ export function PackagesView({
     });
   }
 
-  const footer = preview && preview.packages.length > 0 && (
+  const packageCount = preview?.packages.length ?? 0;
+  const footer = preview && (
     <ExportFooter operation={operation} progressLabel={t('packages.progress')}>
       <Button
         icon={ShareIcon}
-        label={t(`packages.share.${preview.options.grouping}`, {
-          count: preview.packages.length,
-        })}
+        label={
+          packageCount === 0
+            ? t('packages.nothingToShare')
+            : t(`packages.share.${preview.options.grouping}`, {
+                count: packageCount,
+              })
+        }
+        isDisabled={packageCount === 0}
         onPress={() => startSharing()}
       />
     </ExportFooter>
@@ -70,6 +77,8 @@ export function PackagesView({
         header={
           <>
             {outputSelector}
+            {/* Above the options, which can fill a small screen. */}
+            <RefundWarnings refunds={preview?.refundsAtRisk ?? []} />
             <PackageOptionsCard {...optionsProps} />
           </>
         }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { createJoinLink, formatJoinCode } from '../../domain/sync/joinCode';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import { usePlatform } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
@@ -23,6 +24,7 @@ export function InviteCard({ joinCode, role }: Props) {
   const { t } = useTranslation('sync');
   const { shareSheet } = usePlatform();
   const { showError } = useToast();
+  const isNarrow = useIsNarrow();
   const link = createJoinLink(joinCode);
   const code = formatJoinCode(joinCode);
   // The code is stored nowhere, so returning to Home would lose it.
@@ -39,7 +41,11 @@ export function InviteCard({ joinCode, role }: Props) {
       <Column gap="sm" style={styles.invite}>
         <Badge {...ROLE_APPEARANCES[role]} label={t(`invite.${role}.badge`)} />
         <QrCode label={t('invite.qrCode')} payload={link} />
-        <AppText selectable variant="amount" isCentered>
+        <AppText
+          selectable
+          variant={isNarrow ? 'smallAmount' : 'amount'}
+          isCentered
+        >
           {code}
         </AppText>
         <AppText variant="secondary" isCentered>

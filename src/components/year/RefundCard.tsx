@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import { isPlanOpen } from '../../domain/refund';
 import { useCanEdit } from '../../hooks/useAccess';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -21,7 +23,7 @@ interface Props {
 }
 
 export function RefundCard({ refund, hasOtherPlans, onEdit }: Props) {
-  const { t } = useTranslation('year');
+  const { t } = useTranslation(['year', 'billEditor']);
   const navigation = useAppNavigation();
   const canEdit = useCanEdit();
   const { plan, profiles, heldBillCount, submittedBillCount } = refund;
@@ -29,7 +31,7 @@ export function RefundCard({ refund, hasOtherPlans, onEdit }: Props) {
 
   return (
     <Card>
-      <Row>
+      <Row style={styles.header}>
         <Column isFlexible>
           <AppText role="heading" variant="heading">
             {t('refund.title')}
@@ -59,6 +61,11 @@ export function RefundCard({ refund, hasOtherPlans, onEdit }: Props) {
         </Row>
       )}
       <RefundComparison refund={refund} />
+      {isPlanOpen(plan) && heldBillCount === 0 && canEdit && (
+        <AppText variant="caption">
+          {t('refund.holdHint', { switchLabel: t('billEditor:hold') })}
+        </AppText>
+      )}
       {isPlanOpen(plan) && <RecommendationBanner refund={refund} />}
       {isPlanOpen(plan) && submittedBillCount > 0 && (
         <AppText variant="secondary" color="warning">
@@ -79,3 +86,8 @@ export function RefundCard({ refund, hasOtherPlans, onEdit }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the pencil, not its touch target, with the amounts.
+  header: { marginRight: -SPACING.md },
+});

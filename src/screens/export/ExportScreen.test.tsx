@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
 import { getStoredPath } from '../../../test/documents';
 import { addTextPdf } from '../../../test/export/exportDocuments';
-import { addBill } from '../../../test/household';
+import { addBill, addProfile } from '../../../test/household';
 import { savePlan } from '../../../test/premium';
 import {
   pressButton,
@@ -15,7 +15,6 @@ import {
   type OpenTestDevice,
   type TestDeviceOptions,
 } from '../../../test/testDevice';
-import type { Size } from '../../components/documents/zoomTransform';
 import { updateDeviceState } from '../../db/deviceState';
 
 async function openDeviceWithBill(
@@ -52,6 +51,17 @@ describe('the package export', () => {
     await pressButton('Continue');
 
     expect(await screen.findByText(/Did you send the files/)).toBeOnTheScreen();
+  });
+
+  it('preselects the insurer for a household without benefits', async () => {
+    const device = await openTestDevice();
+    await addProfile(device.context, { benefitRate: 0, insurerRate: 100 });
+
+    await openExportScreen(device);
+
+    expect(
+      await screen.findByRole('button', { name: /^Recipient/ }),
+    ).toHaveTextContent(/Insurer/);
   });
 
   it('leaves out a deselected bill', async () => {

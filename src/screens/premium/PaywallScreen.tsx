@@ -8,6 +8,7 @@ import { StateMessage } from '../../components/common/StateMessage';
 import { BadgeCheckIcon } from '../../components/icons';
 import { PremiumOffer } from '../../components/premium/PremiumOffer';
 import { PurchaseActions } from '../../components/premium/PurchaseActions';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRetainedScreen } from '../../hooks/useRetainedScreen';
 import { useGetAccessQuery } from '../../store/api/accessEndpoints';
 import type { ScreenProps } from '../../types/navigation';
@@ -20,6 +21,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { data: access } = useGetAccessQuery();
   const isPremium = access?.isPremium ?? false;
   const isViewer = access?.syncRole === 'viewer';
+  const isNarrow = useIsNarrow();
   const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
   // A purchase can complete in the background, with the user's action still to continue.
   useRetainedScreen(isPremium);
@@ -52,7 +54,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   return (
     <ScreenLayout
       leading={<BackButton variant="close" />}
-      footerVariant="plain"
+      // On a narrow screen, the offer scrolls beneath the footer.
+      footerVariant={isNarrow ? 'bar' : 'plain'}
       footer={hasFooter && <PurchaseActions />}
     >
       <ScrollContent>

@@ -3,6 +3,7 @@ import { BACKUP_FIXTURE_PATH, PASSPHRASE } from '../../backups';
 import { getFixturePath } from '../../fixtures/readFixture';
 import type { AppDriver } from '../appDriver';
 import { test } from '../fixtures';
+import { removeDocumentFiles, stallFileReads } from '../storedFiles';
 
 const DAY_SECONDS = 24 * 60 * 60;
 
@@ -53,8 +54,25 @@ test('backup export', async ({ app, page }) => {
   await createBackup(app, PASSPHRASE);
   await app.checkScreen('backup-export-ready', t('backup:export.readyTitle'));
 
+  await app.pressControl(t('common:actions.back'));
+  await app.checkScreen(
+    'backup-export-discard',
+    t('backup:export.discard.title'),
+  );
+
+  await app.pressControl(t('backup:export.discard.cancel'));
   await app.pressControl(t('backup:export.share'));
   await app.checkScreen('backup-export-shared', t('backup:export.sharedTitle'));
+});
+
+test('backup progress', async ({ app, page }) => {
+  const { t } = app;
+  await app.openDemo();
+  await app.pressControl(t('settings:title'));
+  await app.pressRow(t('backup:export.title'));
+  await stallFileReads(page);
+  await createBackup(app, PASSPHRASE);
+  await app.checkScreen('backup-export-progress', t('backup:export.progress'));
 });
 
 test('backup import', async ({ app, page }) => {
@@ -95,12 +113,9 @@ test('backup export with missing documents', async ({ app, page }) => {
   await openBackup(app, PASSPHRASE);
   await app.pressControl(t('backup:import.restore'));
   await app.pressControl(t('settings:title'));
-  await page.evaluate(() => {
-    const fileSystem = window.previewDevice?.platform.fileSystem;
-    return fileSystem?.removePath(`${fileSystem.dataDirectory}/documents`);
-  });
+  await removeDocumentFiles(page);
 
-  await app.pressControl(new RegExp(`^${t('backup:export.title')}`));
+  await app.pressRow(t('backup:export.title'));
   await createBackup(app, PASSPHRASE);
   await page.getByText('scan-upright.jpg').scrollIntoViewIfNeeded();
   await app.checkScreen(

@@ -2,15 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildTextPdf } from '../../export/exportDocuments';
 import type { AppDriver } from '../appDriver';
 import { test } from '../fixtures';
-
-/** The accessible name of a row is its title followed by its value. */
-function pressRow(
-  app: AppDriver,
-  title: string,
-  role: 'button' | 'radio' = 'button',
-): Promise<void> {
-  return app.pressControl(new RegExp(`^${title}`), role);
-}
+import { removeDocumentFiles, stallFileReads } from '../storedFiles';
 
 /** Attaches a PDF of 2.4 MB to the first bill that has no document. */
 async function attachLargePdf(app: AppDriver, page: Page): Promise<void> {
@@ -28,6 +20,11 @@ async function attachLargePdf(app: AppDriver, page: Page): Promise<void> {
   await app.pressControl(t('common:actions.save'));
 }
 
+async function selectInsurer(app: AppDriver): Promise<void> {
+  await app.pressRow(app.t('export:options.payer'));
+  await app.pressControl(app.t('common:payer.insurer'), 'radio');
+}
+
 test.beforeEach(async ({ app }) => {
   await app.openDemo();
   await app.pressControl(app.t('home:shortcuts.Export'));
@@ -42,23 +39,49 @@ test('package options', async ({ app }) => {
   );
 
   await app.pressControl(t('common:actions.close'));
-  await pressRow(app, t('export:options.people'));
+  await app.pressRow(t('export:options.people'));
   await app.checkScreen('export-people', t('common:actions.apply'));
 
   await app.pressControl(t('common:actions.close'));
-  await pressRow(app, t('export:options.year'));
+  await app.pressRow(t('export:options.year'));
   await app.pressControl('2025', 'radio');
+  await app.scrollToText(t('export:packages.empty.title'));
   await app.checkScreen('export-empty', t('export:packages.empty.title'));
 });
 
 test('packages for the insurer', async ({ app }) => {
   const { t } = app;
-  await pressRow(app, t('export:options.payer'));
-  await app.pressControl(t('common:payer.insurer'), 'radio');
+  await selectInsurer(app);
   await app.checkScreen(
     'export-insurer',
     t('export:packages.heldBack', { count: 4 }),
   );
+});
+
+test('refund warning', async ({ app }) => {
+  const { t } = app;
+  await app.pressControl(t('common:actions.back'));
+  await app.pressControl(t('home:shortcuts.BillList'));
+  await app.pressRow('Optik Seeberg');
+  await app.pressControl(t('common:actions.edit'));
+  await app.pressRow(t('billEditor:hold'), 'switch');
+  await app.pressControl(t('common:actions.save'));
+  await app.pressControl(t('common:actions.back'));
+  await app.pressControl(t('common:actions.back'));
+
+  await app.pressControl(t('home:shortcuts.Export'));
+  await selectInsurer(app);
+  await app.checkScreen(
+    'export-refund-warning',
+    t('billList:submit.refundTitle', { year: 2026 }),
+  );
+});
+
+test('export progress', async ({ app, page }) => {
+  const { t } = app;
+  await stallFileReads(page);
+  await app.pressControl(t('export:packages.share.combined', { count: 1 }));
+  await app.checkScreen('export-progress', t('export:packages.progress'));
 });
 
 test('packages', async ({ app, page }) => {
@@ -66,7 +89,7 @@ test('packages', async ({ app, page }) => {
   await attachLargePdf(app, page);
   await app.checkScreen('export', 'Beihilfe-Paket-1.pdf');
 
-  await pressRow(app, t('export:options.limit'));
+  await app.pressRow(t('export:options.limit'));
   await app.pressControl(/^2\sMB$/, 'radio');
   await app.checkScreen('export-size-limit', t('export:options.limitMessage'));
 
@@ -87,17 +110,14 @@ test('packages', async ({ app, page }) => {
 test('sharing a package', async ({ app, page }) => {
   const { t } = app;
   await attachLargePdf(app, page);
-  await pressRow(app, 'Beihilfe-Paket-1.pdf');
+  await app.pressRow('Beihilfe-Paket-1.pdf');
   await app.checkScreen('export-package', t('export:packages.shareOne'));
 
   await app.pressControl(t('export:packages.shareOne'));
   await app.checkScreen('export-shared', t('export:packages.submitMessage'));
 
   await app.pressControl(t('common:actions.close'));
-  await page.evaluate(() => {
-    const fileSystem = window.previewDevice?.platform.fileSystem;
-    return fileSystem?.removePath(`${fileSystem.dataDirectory}/documents`);
-  });
+  await removeDocumentFiles(page);
   await app.pressControl(t('export:packages.share.combined', { count: 1 }));
   await app.checkScreen('export-unreadable', t('export:unreadable.message'));
 });
@@ -107,9 +127,12 @@ test('tax summary', async ({ app }) => {
   await app.pressControl(t('export:output.taxSummary'), 'radio');
   await app.checkScreen('export-tax-summary', t('export:taxSummary.sharePdf'));
 
+  await app.scrollToText(t('export:taxSummary.withheld'));
+  await app.checkScreen('export-tax-totals', t('export:taxSummary.perPerson'));
+
   await app.setStandIns({ purchaseId: null });
-  await pressRow(app, t('export:options.dateBasis'));
-  await pressRow(app, t('export:dateBasis.paidDate.label'), 'radio');
+  await app.pressRow(t('export:options.dateBasis'));
+  await app.pressRow(t('export:dateBasis.paidDate.label'), 'radio');
   await app.getControl(t('export:taxSummary.sharePdf')).waitFor();
   await app.checkScreen('export-tax-summary-free', t('export:premiumHint'));
 });

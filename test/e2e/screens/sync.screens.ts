@@ -19,8 +19,9 @@ test.beforeAll(() => warmUpFunctions(DEV_PROJECT));
 async function switchDevice(
   page: Page,
   deviceName: 'first' | 'second',
+  fontScale: number,
 ): Promise<void> {
-  await page.goto(getDeviceUrl({ deviceName, isFramed: true }));
+  await page.goto(getDeviceUrl({ deviceName, isFramed: true, fontScale }));
 }
 
 async function turnOnSync(app: AppDriver, page: Page): Promise<void> {
@@ -53,6 +54,26 @@ async function createJoinCode(
 async function submitJoinCode(app: AppDriver, joinCode: string): Promise<void> {
   await app.typeText(app.t('sync:join.code'), joinCode);
   await app.pressControl(app.t('sync:join.submit'));
+}
+
+/** Starts and ends on Home. */
+async function checkViewerBill(app: AppDriver, page: Page): Promise<void> {
+  const { t } = app;
+  await app.pressControl(t('home:shortcuts.BillList'));
+  await app.pressRow('Kinderarztpraxis Süd');
+  await app.checkScreen('sync-viewer-bill', t('billDetail:timeline.title'));
+
+  await app.pressControl(t('documents:viewAll', { count: 1 }));
+  await app.checkScreen(
+    'sync-viewer-document-missing',
+    t('documents:viewer.missing.noDirectory'),
+  );
+
+  await app.pressControl(t('documents:viewer.missing.pickDirectory'));
+  await page.locator('iframe').waitFor();
+  await app.pressControl(t('common:actions.close'));
+  await app.pressControl(t('common:actions.back'));
+  await app.pressControl(t('common:actions.back'));
 }
 
 test('sync as the owner', async ({ app, page }) => {
@@ -97,12 +118,12 @@ test('sync as the owner', async ({ app, page }) => {
   await app.checkScreen('sync-home-paused', t('sync:status.paused'));
 });
 
-test('sync as a viewer', async ({ app, page }) => {
+test('sync as a viewer', async ({ app, page, fontScale }) => {
   const { t } = app;
   const joinCode = await createJoinCode(app, page, 'viewer');
   await app.checkScreen('sync-invite', t('sync:invite.validity'));
 
-  await switchDevice(page, 'second');
+  await switchDevice(page, 'second', fontScale);
   await app.pressControl(t('onboarding:joinFamily'));
   await app.checkScreen('sync-join', t('sync:join.headline'));
 
@@ -115,10 +136,15 @@ test('sync as a viewer', async ({ app, page }) => {
     t('sync:status.lastSync', { time: '' }),
   );
 
+  await checkViewerBill(app, page);
+
   await app.pressControl(t('settings:title'));
   await app.checkScreen('sync-viewer-settings', t('sync:status.synced'));
 
-  await switchDevice(page, 'first');
+  await app.pressRow(t('premium:settings.unlock'));
+  await app.checkScreen('sync-viewer-paywall', t('premium:reason.viewer'));
+
+  await switchDevice(page, 'first', fontScale);
   await app.pressControl(t('settings:title'));
   await app.pressRow(t('sync:devices.title'));
   await app.checkScreen('sync-devices', DEVICE_NAME);
@@ -128,7 +154,7 @@ test('sync as a viewer', async ({ app, page }) => {
 
   await app.pressControl(t('sync:remove.confirm'));
   await page.getByText(t('sync:devices.empty.title')).waitFor();
-  await switchDevice(page, 'second');
+  await switchDevice(page, 'second', fontScale);
   await app.checkScreen('sync-viewer-removed', t('sync:status.removed'));
 });
 
