@@ -51,7 +51,7 @@ export default defineConfig<AppOptions>({
     },
   },
   webServer: {
-    command: `vite build --logLevel warn && vite preview --host 127.0.0.1 --port ${port} --strictPort`,
+    command: `vite build --logLevel error && vite preview --host 127.0.0.1 --port ${port} --strictPort`,
     env: { VITE_SYNC_AVAILABLE: 'true' },
     port,
     // Setting PREVIEW_PORT tests a preview that is already running.
