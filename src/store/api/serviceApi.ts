@@ -13,6 +13,12 @@ type Service<Argument, Result> = (
   argument: Argument,
 ) => Promise<Result>;
 
+type PagedService<Argument, Result> = (
+  context: ServiceContext,
+  argument: Argument,
+  pageIndex: number,
+) => Promise<Result>;
+
 export interface ServiceFailure {
   code: ErrorCode;
   message: string;
@@ -48,11 +54,7 @@ export function defineQuery<Result, Argument = void>(
 }
 
 export function definePagedQuery<Result extends Page, Argument>(
-  service: (
-    context: ServiceContext,
-    argument: Argument,
-    pageIndex: number,
-  ) => Promise<Result>,
+  service: PagedService<Argument, Result>,
 ) {
   return {
     ...defineQuery(
