@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Animated, Easing, Keyboard } from 'react-native';
+import { Animated, Easing, Keyboard, Platform } from 'react-native';
 import { changeOpenSheetCount } from '../store/slices/sessionSlice';
 import { useStoreDispatch } from './useStore';
 
@@ -43,12 +43,19 @@ export function useSheet(onClose: () => void): Sheet {
       return;
     }
     isClosingRef.current = true;
+
+    function finishClosing() {
+      onClose();
+      afterClose?.();
+    }
+
     Animated.timing(visibility, { ...TRANSITION, toValue: 0 }).start(() => {
-      setIsPresented(false);
-      setTimeout(() => {
-        onClose();
-        afterClose?.();
-      }, MODAL_REMOVAL_MS);
+      if (Platform.OS === 'ios') {
+        setIsPresented(false);
+        setTimeout(finishClosing, MODAL_REMOVAL_MS);
+      } else {
+        finishClosing();
+      }
     });
   }
 

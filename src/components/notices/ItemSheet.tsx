@@ -50,7 +50,10 @@ export function ItemSheet({
   const form = useForm({
     initialValues,
     schema: noticeItemInputSchema,
-    onSubmit: input => sheet.closeSheet(() => onSave({ ...item, ...input })),
+    onSubmit: input => {
+      onSave({ ...item, ...input });
+      sheet.closeSheet();
+    },
   });
 
   const { bill } = item;
