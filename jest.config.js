@@ -12,6 +12,8 @@ const testPathIgnorePatterns = [
 
 module.exports = {
   testTimeout: 120_000,
+  // Each rendered-app suite retains memory, so a long-lived worker is restarted.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...nodeProject,
