@@ -109,5 +109,5 @@ it('converges on two owner devices and a viewer under random edits, delivery ord
     },
   );
 
-  await fc.assert(property, { seed: 2026, numRuns: 10 });
+  await fc.assert(property, { seed: 2026, numRuns: 20 });
 });
